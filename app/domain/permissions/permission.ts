@@ -1,0 +1,3 @@
+export const PERMISSION_IDS = ['homeRole', 'notifications', 'exactAlarms'] as const;
+
+export type PermissionId = (typeof PERMISSION_IDS)[number];

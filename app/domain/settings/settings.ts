@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** One-time suggestions. A dismissed one is not shown again. */
+const HINT_IDS = ['waterReminders'] as const;
+
+export type HintId = (typeof HINT_IDS)[number];
+
+export const settingsSchema = z.object({
+  /** null follows the phone's setting. */
+  use24h: z.boolean().nullable(),
+  /** null follows the phone's locale. */
+  volumeUnit: z.enum(['ml', 'flOz']).nullable(),
+  dismissedHintIds: z.array(z.enum(HINT_IDS)),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type VolumeUnit = NonNullable<Settings['volumeUnit']>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  use24h: null,
+  volumeUnit: null,
+  dismissedHintIds: [],
+};

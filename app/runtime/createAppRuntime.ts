@@ -1,0 +1,88 @@
+import { getMonthKey } from '../domain/time/calendar';
+import type { AppServices } from '../services/AppServices';
+import { createDatabase } from '../storage/database';
+import { type AppStores, createAppStores, listCollectionStores } from '../stores/appStores';
+import type { RuntimeDependencies } from './runtimeDependencies';
+import { createSerialTask } from './serialTask';
+import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
+import { watchInstalledApps } from './watchInstalledApps';
+import { watchSystemTime } from './watchSystemTime';
+
+export interface AppRuntime extends RuntimeDependencies {
+  /** Resolves once the data for Home's first frame has been read. */
+  ready: Promise<void>;
+  syncHealth: SyncScheduler['health'];
+  /** Repeats every failed read, write and device sync. */
+  retryFailures(): Promise<void>;
+  /** Resolves once start-up, queued writes and device syncs have finished. */
+  waitUntilIdle(): Promise<void>;
+}
+
+async function loadUnreadCollections(stores: AppStores): Promise<void> {
+  const unreadStores = listCollectionStores(stores).filter(
+    (store) => store.getState().status !== 'ready',
+  );
+  await Promise.all(unreadStores.map((store) => store.load()));
+}
+
+async function loadHomeData(stores: AppStores): Promise<void> {
+  await Promise.all([
+    loadUnreadCollections(stores),
+    stores.habitLogs.loadMonth(getMonthKey(stores.system.getState().today)),
+    stores.permissions.refresh(),
+  ]);
+}
+
+/**
+ * Creates the stores and starts loading them. It is called once per process, outside React, so the
+ * UI and a background notification action share the same state.
+ */
+export function createAppRuntime(services: AppServices): AppRuntime {
+  const database = createDatabase(services.keyValueStorage, services.clock);
+  const stores = createAppStores(services, database);
+  const dependencies: RuntimeDependencies = { services, database, stores };
+  const syncScheduler = createSyncScheduler([]);
+
+  const ready = loadHomeData(stores);
+  const startup = ready.then(() => {
+    syncScheduler.start();
+    return stores.habitLogs.loadHistory();
+  });
+
+  const resumeTask = createSerialTask(async () => {
+    await ready;
+    await stores.permissions.refresh();
+    syncScheduler.runAll();
+  });
+
+  const retryTask = createSerialTask(async () => {
+    await startup;
+    await Promise.all([loadUnreadCollections(stores), stores.habitLogs.loadHistory()]);
+    await database.flush();
+    syncScheduler.runAll();
+  });
+
+  async function waitUntilIdle(): Promise<void> {
+    await startup;
+    await Promise.all([resumeTask.waitUntilIdle(), retryTask.waitUntilIdle()]);
+    await syncScheduler.waitUntilIdle();
+    await database.flush();
+  }
+
+  watchSystemTime(dependencies);
+  watchInstalledApps(dependencies);
+  services.systemNavigation.subscribeToHomePress(() =>
+    stores.launchRequest.submitRequest({ type: 'home' }),
+  );
+  services.lifecycle.subscribe((isActive) => {
+    void (isActive ? resumeTask.requestRun() : database.flush());
+  });
+
+  return {
+    ...dependencies,
+    ready,
+    syncHealth: syncScheduler.health,
+    retryFailures: retryTask.requestRun,
+    waitUntilIdle,
+  };
+}

@@ -1,0 +1,22 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clock } from './Clock';
+import type { DateTimePicker } from './DateTimePicker';
+import type { Haptics } from './Haptics';
+import type { InstalledApps } from './InstalledApps';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { Localization } from './Localization';
+import type { Permissions } from './Permissions';
+import type { SystemNavigation } from './SystemNavigation';
+
+/** Everything that touches the device. An entry point passes one to `createAppRuntime`. */
+export interface AppServices {
+  clock: Clock;
+  DateTimePicker: DateTimePicker;
+  haptics: Haptics;
+  installedApps: InstalledApps;
+  keyValueStorage: KeyValueStorage;
+  lifecycle: AppLifecycle;
+  localization: Localization;
+  permissions: Permissions;
+  systemNavigation: SystemNavigation;
+}

@@ -1,0 +1,5 @@
+import type { DeviceLocale } from '../domain/common/deviceLocale';
+
+export interface Localization {
+  getLocale(): DeviceLocale;
+}

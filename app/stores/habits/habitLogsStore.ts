@@ -1,0 +1,87 @@
+import { createStore } from 'zustand/vanilla';
+import type { LogsByMonth, MonthLog } from '../../domain/habits/habitLog';
+import type { MonthKey } from '../../domain/time/calendar';
+import { getHabitLogCollection, HABIT_LOG_KEY_PREFIX } from '../../storage/collections';
+import type { Database } from '../../storage/database';
+import type { LoadStatus, ReadonlyStore } from '../collectionStore';
+
+export interface HabitLogsState {
+  /** Holds exactly the months that have loaded. */
+  logsByMonth: LogsByMonth;
+  /** `ready` once every stored month has loaded. Statistics are incomplete until then. */
+  historyStatus: LoadStatus;
+}
+
+export interface HabitLogsStore extends ReadonlyStore<HabitLogsState> {
+  /** Reads `month` once; later calls share the result. Resolves to false if the read failed. */
+  loadMonth(month: MonthKey): Promise<boolean>;
+  /** Loads every stored month, and reads again the months that failed. */
+  loadHistory(): Promise<void>;
+  /** Like `CollectionStore.update`, for one month. Await `loadMonth(month)` first. */
+  updateMonth(month: MonthKey, transform: (monthLog: MonthLog) => MonthLog): boolean;
+}
+
+export function createHabitLogsStore(database: Database): HabitLogsStore {
+  const { setState, ...store } = createStore<HabitLogsState>(() => ({
+    logsByMonth: {},
+    historyStatus: 'loading',
+  }));
+  const loadsByMonth = new Map<MonthKey, Promise<boolean>>();
+  const failedMonths = new Set<MonthKey>();
+
+  function mergeMonths(changedLogs: LogsByMonth): void {
+    setState(({ logsByMonth }) => ({ logsByMonth: { ...logsByMonth, ...changedLogs } }));
+  }
+
+  /** Reads `months` and publishes them in one state change, so subscribers recompute once. */
+  async function readMonths(months: MonthKey[]): Promise<void> {
+    const loadedLogs: LogsByMonth = {};
+    for (const month of months) {
+      const monthLog = await database.read(getHabitLogCollection(month));
+      if (monthLog === null) {
+        failedMonths.add(month);
+      } else {
+        loadedLogs[month] = monthLog;
+      }
+    }
+    mergeMonths(loadedLogs);
+  }
+
+  async function loadMonths(months: MonthKey[]): Promise<boolean> {
+    const unreadMonths = months.filter((month) => !loadsByMonth.has(month));
+    if (unreadMonths.length > 0) {
+      const read = readMonths(unreadMonths);
+      for (const month of unreadMonths) {
+        const load = read.then(() => !failedMonths.has(month));
+        loadsByMonth.set(month, load);
+      }
+    }
+    const results = await Promise.all(months.map((month) => loadsByMonth.get(month)));
+    return results.every(Boolean);
+  }
+
+  async function loadHistory(): Promise<void> {
+    const keys = await database.listKeys(HABIT_LOG_KEY_PREFIX);
+    const storedMonths = (keys ?? []).map((key) => key.slice(HABIT_LOG_KEY_PREFIX.length));
+    const months = [...new Set([...storedMonths, ...failedMonths])];
+    failedMonths.forEach((month) => loadsByMonth.delete(month));
+    failedMonths.clear();
+    const didLoadMonths = await loadMonths(months);
+    setState({ historyStatus: keys !== null && didLoadMonths ? 'ready' : 'failed' });
+  }
+
+  function updateMonth(month: MonthKey, transform: (monthLog: MonthLog) => MonthLog): boolean {
+    const monthLog = store.getState().logsByMonth[month];
+    if (monthLog === undefined) {
+      return false;
+    }
+    const nextMonthLog = transform(monthLog);
+    if (nextMonthLog !== monthLog) {
+      database.write(getHabitLogCollection(month), nextMonthLog);
+      mergeMonths({ [month]: nextMonthLog });
+    }
+    return true;
+  }
+
+  return { ...store, loadMonth: (month) => loadMonths([month]), loadHistory, updateMonth };
+}

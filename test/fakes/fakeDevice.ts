@@ -1,0 +1,73 @@
+import type { InstalledApp } from '../../app/domain/apps/installedApp';
+import type { DeviceLocale } from '../../app/domain/common/deviceLocale';
+import type { PermissionId } from '../../app/domain/permissions/permission';
+import type { AppServices } from '../../app/services/AppServices';
+import { createFakeBroadcasts } from './fakeBroadcasts';
+import { createFakeClock, type FakeClock } from './fakeClock';
+import { createFakeDateTimePicker, type FakeDateTimePicker } from './fakeDateTimePicker';
+import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
+import { createFakeInstalledApps, type FakeInstalledApps } from './fakeInstalledApps';
+import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fakeKeyValueStorage';
+import { createFakeLifecycle, type FakeLifecycle } from './fakeLifecycle';
+import { createFakeLocalization, type FakeLocalization } from './fakeLocalization';
+import { createFakePermissions, type FakePermissions } from './fakePermissions';
+import { createFakeProcess } from './fakeProcess';
+import { createFakeWindowManager, type FakeWindowManager } from './fakeWindowManager';
+
+export interface FakeDeviceOptions {
+  nowMs: number;
+  apps: InstalledApp[];
+  grantedPermissionIds: readonly PermissionId[];
+  locale: DeviceLocale;
+}
+
+/** A simulated phone: every service, plus the controls that a user or Android would operate. */
+export interface FakeDevice extends AppServices {
+  clock: FakeClock;
+  haptics: FakeHaptics;
+  installedApps: FakeInstalledApps;
+  keyValueStorage: FakeKeyValueStorage;
+  lifecycle: FakeLifecycle;
+  localization: FakeLocalization;
+  permissions: FakePermissions;
+  systemNavigation: FakeWindowManager;
+  getOpenPickerDialog: FakeDateTimePicker['getOpenDialog'];
+  /** Ends Tarn's process. Storage, alarms and notifications survive. */
+  killProcess(): void;
+  /** Powers off for `offDurationMs` and boots. Tarn's process is dead afterward. */
+  reboot(offDurationMs?: number): void;
+}
+
+export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
+  const process = createFakeProcess();
+  const broadcasts = createFakeBroadcasts();
+  const clock = createFakeClock(process, broadcasts, options.nowMs);
+  const lifecycle = createFakeLifecycle(process);
+  const windowManager = createFakeWindowManager(process, lifecycle);
+  const permissions = createFakePermissions(
+    windowManager,
+    broadcasts,
+    options.grantedPermissionIds,
+  );
+  const dateTimePicker = createFakeDateTimePicker();
+
+  return {
+    clock,
+    DateTimePicker: dateTimePicker.Component,
+    haptics: createFakeHaptics(),
+    installedApps: createFakeInstalledApps(process, windowManager, options.apps),
+    keyValueStorage: createFakeKeyValueStorage(clock),
+    lifecycle,
+    localization: createFakeLocalization(options.locale),
+    permissions,
+    systemNavigation: windowManager,
+    getOpenPickerDialog: dateTimePicker.getOpenDialog,
+    killProcess: process.kill,
+    reboot(offDurationMs = 0) {
+      process.kill();
+      clock.clearAlarms();
+      clock.advance(offDurationMs);
+      broadcasts.sendBroadcast('bootCompleted');
+    },
+  };
+}
