@@ -1,13 +1,24 @@
 import type { Clock } from '../../services/Clock';
 import type { Database } from '../../storage/database';
+import { createHabitDayActions, type HabitDayActions } from './habitDayActions';
+import { createHabitEditActions, type HabitEditActions } from './habitEditActions';
 import { createHabitLogsStore, type HabitLogsStore } from './habitLogsStore';
 import { createHabitsStore, type HabitsStore } from './habitsStore';
 
 export interface HabitStores {
   habits: HabitsStore;
   habitLogs: HabitLogsStore;
+  /** Every user change to a habit or its logs. The actions keep the two stores consistent. */
+  habitActions: HabitDayActions & HabitEditActions;
 }
 
 export function createHabitStores(database: Database, clock: Clock): HabitStores {
-  return { habits: createHabitsStore(database, clock), habitLogs: createHabitLogsStore(database) };
+  const habits = createHabitsStore(database, clock);
+  const habitLogs = createHabitLogsStore(database);
+  const dependencies = { database, clock, habits, habitLogs };
+  const habitActions = {
+    ...createHabitDayActions(dependencies),
+    ...createHabitEditActions(dependencies),
+  };
+  return { habits, habitLogs, habitActions };
 }

@@ -1,0 +1,25 @@
+import { MAX_HABIT_COUNT, MAX_REMINDERS_PER_HABIT, MAX_TOTAL_REMINDERS } from './habit';
+
+const MESSAGES_BY_REASON = {
+  futureDate: 'That day hasn’t come yet.',
+  countOutOfRange: 'Choose a count between 0 and 9,999.',
+  habitNotFound: 'That habit no longer exists.',
+  builtInHabit: 'Water can be paused, but not deleted.',
+  habitLimit: `You can have up to ${MAX_HABIT_COUNT} habits. Delete one to add another.`,
+  habitReminderLimit: `A habit can have up to ${MAX_REMINDERS_PER_HABIT} reminders.`,
+  totalReminderLimit: `You can have up to ${MAX_TOTAL_REMINDERS} reminders across all habits. Remove some first.`,
+  storageUnavailable: 'Tarn couldn’t read your habits, so nothing was changed.',
+};
+
+export type HabitRefusalReason = keyof typeof MESSAGES_BY_REASON;
+
+/** The result of a habit action that changed nothing. `message` is written for the user. */
+export interface HabitRefusal {
+  isApplied: false;
+  reason: HabitRefusalReason;
+  message: string;
+}
+
+export function createRefusal(reason: HabitRefusalReason): HabitRefusal {
+  return { isApplied: false, reason, message: MESSAGES_BY_REASON[reason] };
+}
