@@ -5,6 +5,7 @@ import type { Haptics } from './Haptics';
 import type { InstalledApps } from './InstalledApps';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Localization } from './Localization';
+import type { Notifier } from './Notifier';
 import type { Permissions } from './Permissions';
 import type { SystemNavigation } from './SystemNavigation';
 
@@ -17,6 +18,7 @@ export interface AppServices {
   keyValueStorage: KeyValueStorage;
   lifecycle: AppLifecycle;
   localization: Localization;
+  notifier: Notifier;
   permissions: Permissions;
   systemNavigation: SystemNavigation;
 }

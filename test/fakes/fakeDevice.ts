@@ -10,6 +10,7 @@ import { createFakeInstalledApps, type FakeInstalledApps } from './fakeInstalled
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeLifecycle, type FakeLifecycle } from './fakeLifecycle';
 import { createFakeLocalization, type FakeLocalization } from './fakeLocalization';
+import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
 import { createFakeProcess } from './fakeProcess';
 import { createFakeWindowManager, type FakeWindowManager } from './fakeWindowManager';
@@ -29,6 +30,7 @@ export interface FakeDevice extends AppServices {
   keyValueStorage: FakeKeyValueStorage;
   lifecycle: FakeLifecycle;
   localization: FakeLocalization;
+  notifier: FakeNotifier;
   permissions: FakePermissions;
   systemNavigation: FakeWindowManager;
   getOpenPickerDialog: FakeDateTimePicker['getOpenDialog'];
@@ -59,6 +61,7 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
     keyValueStorage: createFakeKeyValueStorage(clock),
     lifecycle,
     localization: createFakeLocalization(options.locale),
+    notifier: createFakeNotifier({ process, broadcasts, clock, permissions, windowManager }),
     permissions,
     systemNavigation: windowManager,
     getOpenPickerDialog: dateTimePicker.getOpenDialog,

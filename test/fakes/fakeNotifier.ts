@@ -1,0 +1,59 @@
+import { getLocalTime } from '../../app/domain/time/timeOfDay';
+import { NotificationRefusedError, type Notifier } from '../../app/services/Notifier';
+import type { FakeBroadcasts } from './fakeBroadcasts';
+import type { FakeClock } from './fakeClock';
+import { createFakeScheduler, type FakeTrigger } from './fakeNotifierScheduler';
+import { createFakeShade, type FakeShade } from './fakeNotifierShade';
+import type { FakePermissions } from './fakePermissions';
+import type { FakeProcess } from './fakeProcess';
+import type { FakeWindowManager } from './fakeWindowManager';
+
+export interface FakeNotifierDependencies {
+  process: FakeProcess;
+  broadcasts: FakeBroadcasts;
+  clock: FakeClock;
+  permissions: FakePermissions;
+  windowManager: FakeWindowManager;
+}
+
+export interface FakeNotifier extends Notifier, FakeShade {
+  /** Lets `durationMs` pass on the device's clock, firing due notifications. */
+  advance(durationMs: number): void;
+  /** Denies or grants the notifications permission. While refused, `schedule` and `present` reject. */
+  setRefused(isRefused: boolean): void;
+}
+
+export function createFakeNotifier(dependencies: FakeNotifierDependencies): FakeNotifier {
+  const { clock, permissions } = dependencies;
+  const { postNotification, ...shade } = createFakeShade(dependencies);
+  const scheduler = createFakeScheduler(dependencies, postNotification);
+
+  function assertPermission(id: string): void {
+    if (!permissions.hasPermission('notifications')) {
+      throw new NotificationRefusedError(id);
+    }
+  }
+
+  return {
+    ...shade,
+    async schedule(id, fireAtMs, repeat, payload) {
+      assertPermission(id);
+      const trigger: FakeTrigger =
+        repeat === 'daily'
+          ? { type: 'daily', time: getLocalTime(fireAtMs) }
+          : { type: 'date', fireAtMs };
+      scheduler.addSchedule({ id, payload }, trigger);
+    },
+    cancel: async (id) => scheduler.removeSchedule(id),
+    cancelAll: async () =>
+      scheduler.listRequests().forEach(({ id }) => scheduler.removeSchedule(id)),
+    listScheduled: async () => scheduler.listRequests(),
+    async present(id, payload) {
+      assertPermission(id);
+      postNotification({ id, payload });
+    },
+    setReminderPolicy: async (policy) => scheduler.setPolicy(policy),
+    advance: (durationMs) => clock.advance(durationMs),
+    setRefused: (isRefused) => permissions.setGranted('notifications', !isRefused),
+  };
+}
