@@ -12,6 +12,8 @@ export const MAX_TOTAL_REMINDERS = 400;
 export const DAILY_TARGET_RANGE: IntegerRange = { min: 1, max: 100 };
 export const GLASS_SIZE_ML_RANGE: IntegerRange = { min: 50, max: 1000 };
 
+export const REMINDER_LIMIT_MESSAGE = `A habit can have up to ${MAX_REMINDERS_PER_HABIT} reminders.`;
+
 const MAX_NAME_LENGTH = 40;
 const MAX_UNIT_LENGTH = 20;
 
@@ -53,7 +55,7 @@ export const HABIT_ICON_IDS = [
 ] as const;
 
 /** The rules of a habit from `effectiveDate` until the next revision. */
-const habitRevisionSchema = z.object({
+export const habitRevisionSchema = z.object({
   effectiveDate: dateKeySchema,
   dailyTarget: createIntegerSchema(DAILY_TARGET_RANGE, 'Choose a target between 1 and 100.'),
   weekdays: weekdaysSchema,
@@ -76,7 +78,7 @@ export const habitSchema = z.object({
   unit: createTextSchema(MAX_UNIT_LENGTH, 'Name what you count, such as pages.'),
   iconId: z.enum(HABIT_ICON_IDS),
   colorId: z.enum(HABIT_COLOR_IDS),
-  reminderTimes: z.array(timeOfDaySchema).max(MAX_REMINDERS_PER_HABIT),
+  reminderTimes: z.array(timeOfDaySchema).max(MAX_REMINDERS_PER_HABIT, REMINDER_LIMIT_MESSAGE),
   builtIn: z.boolean(),
   createdAt: timestampSchema,
   /** The first date that statistics count. Filling in an earlier date moves it back. */

@@ -1,4 +1,4 @@
-import { MAX_HABIT_COUNT, MAX_REMINDERS_PER_HABIT, MAX_TOTAL_REMINDERS } from './habit';
+import { MAX_HABIT_COUNT, MAX_TOTAL_REMINDERS, REMINDER_LIMIT_MESSAGE } from './habit';
 
 const MESSAGES_BY_REASON = {
   futureDate: 'That day hasn’t come yet.',
@@ -6,7 +6,7 @@ const MESSAGES_BY_REASON = {
   habitNotFound: 'That habit no longer exists.',
   builtInHabit: 'Water can be paused, but not deleted.',
   habitLimit: `You can have up to ${MAX_HABIT_COUNT} habits. Delete one to add another.`,
-  habitReminderLimit: `A habit can have up to ${MAX_REMINDERS_PER_HABIT} reminders.`,
+  habitReminderLimit: REMINDER_LIMIT_MESSAGE,
   totalReminderLimit: `You can have up to ${MAX_TOTAL_REMINDERS} reminders across all habits. Remove some first.`,
   storageUnavailable: 'Tarn couldn’t read your habits, so nothing was changed.',
 };

@@ -52,7 +52,7 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
     if (unreadMonths.length > 0) {
       const read = readMonths(unreadMonths);
       for (const month of unreadMonths) {
-        const load = read.then(() => !failedMonths.has(month));
+        const load = read.then(() => month in store.getState().logsByMonth);
         loadsByMonth.set(month, load);
       }
     }

@@ -1,0 +1,95 @@
+import { type DateKey, DAYS_PER_WEEK } from '../time/calendar';
+import type { Habit } from './habit';
+import { getHabitDay, type HabitDay, isDayUnfinished, listHabitDays } from './habitDay';
+import type { LogsByMonth } from './habitLog';
+import { getCurrentStreak, getDayTotals, getTrailingRange } from './habitStatistics';
+
+/** Primitives and the stored habit: a row stays shallowly equal until its own habit changes. */
+export interface HabitRow extends HabitDay {
+  habit: Habit;
+  /** As of today, whichever date the row shows. */
+  currentStreak: number;
+}
+
+interface DueCounts {
+  dueCount: number;
+  /** The due habits that met their target. */
+  doneCount: number;
+}
+
+export interface HabitsSummary extends DueCounts {
+  /** The rate of all habits over the seven days that end today; null without a rated day. */
+  last7DayRate: number | null;
+  /** The longest current streak. */
+  topStreak: number;
+}
+
+export interface HabitsOverview {
+  /** Logging or skipping never moves a row out of this list. */
+  scheduledRows: HabitRow[];
+  /** Habits that are paused, off that weekday or not started yet. */
+  unscheduledRows: HabitRow[];
+  summary: HabitsSummary;
+}
+
+function countDueDays(days: HabitDay[]): DueCounts {
+  const dueDays = days.filter((day) => day.isDue);
+  const doneCount = dueDays.filter((day) => day.status === 'done').length;
+  return { dueCount: dueDays.length, doneCount };
+}
+
+/** Returns the share of the habits due on `date` that are done, or null if none is due. */
+export function getOverallProgress(
+  habits: Habit[],
+  logsByMonth: LogsByMonth,
+  date: DateKey,
+  today: DateKey,
+): number | null {
+  const days = habits.map((habit) => getHabitDay(habit, logsByMonth, date, today));
+  const { dueCount, doneCount } = countDueDays(days);
+  return dueCount === 0 ? null : doneCount / dueCount;
+}
+
+/** Returns the Habits screen's rows and summary for the selected `date`. */
+export function getHabitsOverview(
+  habits: Habit[],
+  logsByMonth: LogsByMonth,
+  date: DateKey,
+  today: DateKey,
+): HabitsOverview {
+  const rows = habits.map((habit) => ({
+    ...getHabitDay(habit, logsByMonth, date, today),
+    habit,
+    currentStreak: getCurrentStreak(habit, logsByMonth, today),
+  }));
+  const weekRange = getTrailingRange(today, DAYS_PER_WEEK);
+  const recentDays = habits.flatMap((habit) => listHabitDays(habit, logsByMonth, weekRange, today));
+  return {
+    scheduledRows: rows.filter((row) => row.isScheduled),
+    unscheduledRows: rows.filter((row) => !row.isScheduled),
+    summary: {
+      ...countDueDays(rows),
+      last7DayRate: getDayTotals(recentDays, today).rate,
+      topStreak: Math.max(0, ...rows.map((row) => row.currentStreak)),
+    },
+  };
+}
+
+/** Returns the ids of today's scheduled habits in the user's order, unfinished ones first. */
+export function getHomeHabitIds(
+  habits: Habit[],
+  logsByMonth: LogsByMonth,
+  today: DateKey,
+): string[] {
+  const unfinishedIds: string[] = [];
+  const finishedIds: string[] = [];
+  for (const habit of habits) {
+    const day = getHabitDay(habit, logsByMonth, today, today);
+    if (isDayUnfinished(day)) {
+      unfinishedIds.push(habit.id);
+    } else if (day.isScheduled) {
+      finishedIds.push(habit.id);
+    }
+  }
+  return [...unfinishedIds, ...finishedIds];
+}
