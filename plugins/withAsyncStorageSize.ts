@@ -1,0 +1,18 @@
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+
+interface Options {
+  sizeInMegabytes: number;
+}
+
+/** Sets the size at which AsyncStorage refuses writes. Its default is 6 MB. */
+const withAsyncStorageSize: ConfigPlugin<Options> = (config, { sizeInMegabytes }) =>
+  withGradleProperties(config, (mod) => ({
+    ...mod,
+    modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeInMegabytes),
+    ),
+  }));
+
+export default withAsyncStorageSize;
