@@ -1,7 +1,10 @@
 import { getMonthKey } from '../domain/time/calendar';
 import type { AppServices } from '../services/AppServices';
+import type { NotificationResponse } from '../services/Notifier';
 import { createDatabase } from '../storage/database';
 import { type AppStores, createAppStores, listCollectionStores } from '../stores/appStores';
+import { handleNotificationResponse } from './handleNotificationResponse';
+import { createRemindersSync } from './reminders/syncReminders';
 import type { RuntimeDependencies } from './runtimeDependencies';
 import { createSerialTask } from './serialTask';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
@@ -14,7 +17,7 @@ export interface AppRuntime extends RuntimeDependencies {
   syncHealth: SyncScheduler['health'];
   /** Repeats every failed read, write and device sync. */
   retryFailures(): Promise<void>;
-  /** Resolves once start-up, queued writes and device syncs have finished. */
+  /** Resolves once start-up, notification responses, queued writes and device syncs have finished. */
   waitUntilIdle(): Promise<void>;
 }
 
@@ -41,7 +44,8 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const database = createDatabase(services.keyValueStorage, services.clock);
   const stores = createAppStores(services, database);
   const dependencies: RuntimeDependencies = { services, database, stores };
-  const syncScheduler = createSyncScheduler([]);
+  const syncScheduler = createSyncScheduler([createRemindersSync(dependencies)]);
+  const pendingResponses = new Set<Promise<void>>();
 
   const ready = loadHomeData(stores);
   const startup = ready.then(() => {
@@ -64,11 +68,20 @@ export function createAppRuntime(services: AppServices): AppRuntime {
 
   async function waitUntilIdle(): Promise<void> {
     await startup;
-    await Promise.all([resumeTask.waitUntilIdle(), retryTask.waitUntilIdle()]);
+    await Promise.all([resumeTask.waitUntilIdle(), retryTask.waitUntilIdle(), ...pendingResponses]);
     await syncScheduler.waitUntilIdle();
     await database.flush();
   }
 
+  async function handleResponse(response: NotificationResponse): Promise<void> {
+    const pendingResponse = ready.then(() => handleNotificationResponse(dependencies, response));
+    pendingResponses.add(pendingResponse);
+    await pendingResponse.finally(() => pendingResponses.delete(pendingResponse));
+    // A background runtime is destroyed 2 s after this resolves, so the syncs must have finished.
+    await waitUntilIdle();
+  }
+
+  services.notifier.setResponseHandler(handleResponse);
   watchSystemTime(dependencies);
   watchInstalledApps(dependencies);
   services.systemNavigation.subscribeToHomePress(() =>

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { type Habit, habitSchema } from '../domain/habits/habit';
 import { type MonthLog, monthLogSchema } from '../domain/habits/habitLog';
+import {
+  type HandledResponse,
+  handledResponseSchema,
+} from '../domain/notifications/handledResponse';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain/settings/settings';
 import type { MonthKey } from '../domain/time/calendar';
 
@@ -22,6 +26,12 @@ export const SETTINGS_COLLECTION: Collection<Settings> = {
 export const HABITS_COLLECTION: Collection<Habit[]> = {
   key: 'habits',
   schema: z.array(habitSchema),
+  defaultData: [],
+};
+
+export const HANDLED_RESPONSES_COLLECTION: Collection<HandledResponse[]> = {
+  key: 'handledResponses',
+  schema: z.array(handledResponseSchema),
   defaultData: [],
 };
 

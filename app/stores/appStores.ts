@@ -2,6 +2,7 @@ import type { AppServices } from '../services/AppServices';
 import type { Database } from '../storage/database';
 import type { LoadStatus } from './collectionStore';
 import { createHabitStores, type HabitStores } from './habits/habitStores';
+import { createHandledResponsesStore, type HandledResponsesStore } from './handledResponsesStore';
 import { createInstalledAppsStore, type InstalledAppsStore } from './installedAppsStore';
 import { createLaunchRequestStore, type LaunchRequestStore } from './launchRequestStore';
 import { createPermissionsStore, type PermissionsStore } from './permissionsStore';
@@ -10,6 +11,7 @@ import { createSnackbarStore, type SnackbarStore } from './snackbarStore';
 import { createSystemStore, type SystemStore } from './systemStore';
 
 export interface AppStores extends HabitStores {
+  handledResponses: HandledResponsesStore;
   installedApps: InstalledAppsStore;
   launchRequest: LaunchRequestStore;
   permissions: PermissionsStore;
@@ -26,6 +28,7 @@ interface LoadableStore {
 export function createAppStores(services: AppServices, database: Database): AppStores {
   return {
     ...createHabitStores(database, services.clock),
+    handledResponses: createHandledResponsesStore(database),
     installedApps: createInstalledAppsStore(services.installedApps),
     launchRequest: createLaunchRequestStore(),
     permissions: createPermissionsStore(services.permissions),
@@ -37,5 +40,5 @@ export function createAppStores(services: AppServices, database: Database): AppS
 
 /** Returns the stores that hold one storage key each. Habit logs have a key per month. */
 export function listCollectionStores(stores: AppStores): LoadableStore[] {
-  return [stores.settings, stores.habits];
+  return [stores.settings, stores.habits, stores.handledResponses];
 }

@@ -1,0 +1,35 @@
+import { MS_PER_MINUTE } from '../domain/time/timeOfDay';
+import type { NotificationResponse, Notifier, PresentedNotification } from '../services/Notifier';
+import { prepareReminderAction } from './reminders/prepareReminderAction';
+import type { RuntimeDependencies } from './runtimeDependencies';
+
+/** The shade reports when Android posted a notification, slightly after the time in its response. */
+const MAX_POST_DELAY_MS = MS_PER_MINUTE;
+
+/** Leaves alone a later delivery with the same id, which a duplicate response can meet. */
+async function dismissDelivery(notifier: Notifier, delivery: PresentedNotification): Promise<void> {
+  const presented = (await notifier.listPresented()).find(({ id }) => id === delivery.id);
+  if (presented && presented.deliveredAtMs - delivery.deliveredAtMs < MAX_POST_DELAY_MS) {
+    await notifier.dismiss(delivery.id);
+  }
+}
+
+/**
+ * Opens the subject of a tapped notification, or applies its button once. It dismisses the
+ * notification only once the effect is stored, so that the user can tap again after a failure.
+ */
+export async function handleNotificationResponse(
+  { services, database, stores }: RuntimeDependencies,
+  { notification, actionId }: NotificationResponse,
+): Promise<void> {
+  const { payload, deliveredAtMs } = notification;
+  if (actionId === null) {
+    stores.launchRequest.submitRequest({ type: 'habit', habitId: payload.habitId });
+    return;
+  }
+  const applyEffect = await prepareReminderAction(stores, payload, deliveredAtMs, actionId);
+  const isHandled = stores.handledResponses.applyOnce(notification, applyEffect);
+  if (isHandled && (await database.flush())) {
+    await dismissDelivery(services.notifier, notification);
+  }
+}
