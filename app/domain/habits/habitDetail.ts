@@ -9,7 +9,7 @@ import {
   type Weekday,
 } from '../time/calendar';
 import type { Habit } from './habit';
-import { getFirstTrackedDate, getHabitDay, type HabitDay, listHabitDays } from './habitDay';
+import { getHabitDay, type HabitDay, listHabitDays } from './habitDay';
 import type { LogsByMonth } from './habitLog';
 import {
   type DayTotals,
@@ -70,20 +70,20 @@ export function getMonthWeeks(input: HabitDetailInput, month: MonthKey): HabitWe
 
 export function getHabitDetail(input: HabitDetailInput): HabitDetail {
   const { habit, logsByMonth, today, firstWeekday } = input;
-  const trackedRange = { firstDate: getFirstTrackedDate(habit, today), lastDate: today };
-  const trackedDays = listHabitDays(habit, logsByMonth, trackedRange, today);
-  const yearRange = getTrailingRange(today, YEAR_DAY_COUNT);
-  const yearDays = listHabitDays(habit, logsByMonth, yearRange, today);
+  const yearStartDate = getTrailingRange(today, YEAR_DAY_COUNT).firstDate;
+  const firstDate = habit.startDate < yearStartDate ? habit.startDate : yearStartDate;
+  const days = listHabitDays(habit, logsByMonth, { firstDate, lastDate: today }, today);
+  const yearDays = days.slice(-YEAR_DAY_COUNT);
   const last7Days = yearDays.slice(-DAYS_PER_WEEK);
   return {
     todayDay: getHabitDay(habit, logsByMonth, today, today),
     currentStreak: getCurrentStreak(habit, logsByMonth, today),
-    bestStreak: getBestStreak(trackedDays, today),
-    allTimeTotals: getDayTotals(trackedDays, today),
+    bestStreak: getBestStreak(days, today),
+    allTimeTotals: getDayTotals(days, today),
     last30DayTotals: getDayTotals(yearDays.slice(-RECENT_DAY_COUNT), today),
     last7Days,
     last7DayTotals: getDayTotals(last7Days, today),
-    yearWeeks: groupIntoWeeks(yearDays, yearRange.firstDate, firstWeekday),
+    yearWeeks: groupIntoWeeks(yearDays, yearStartDate, firstWeekday),
     yearTotals: getDayTotals(yearDays, today),
   };
 }
