@@ -2,12 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { remindersModule } from '../../../modules/reminders';
 import type { NotificationPayload } from '../../domain/notifications/notificationPayload';
 import { NotificationRefusedError, type Notifier } from '../Notifier';
-import {
-  parseNotification,
-  parseRequest,
-  toContentInput,
-  toTriggerInput,
-} from './notificationMapping';
+import { toContentInput, toTriggerInput } from './notificationInputs';
+import { parseNotification, parseRequest } from './notificationParsing';
 import { notificationsPermission } from './notificationPermissions';
 import { setResponseHandler } from './notificationResponses';
 import { ensureNotificationSetup } from './notificationSetup';

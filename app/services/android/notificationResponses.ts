@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import type { NotificationResponseHandler } from '../Notifier';
-import { parseResponse } from './notificationMapping';
+import { parseResponse } from './notificationParsing';
 import { RESPONSE_TASK_NAME } from './notificationSetup';
 
 /** Must run while the bundle loads: expo-task-manager unregisters a task that is not defined. */

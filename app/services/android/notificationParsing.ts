@@ -1,46 +1,10 @@
-import * as Notifications from 'expo-notifications';
+import type * as Notifications from 'expo-notifications';
 import { NOTIFICATION_ACTION_IDS } from '../../domain/notifications/notificationCategories';
-import {
-  type NotificationPayload,
-  notificationPayloadSchema,
-  OPTIONS_BY_KIND,
-} from '../../domain/notifications/notificationPayload';
-import type {
-  NotificationRepeat,
-  NotificationRequest,
-  NotificationResponse,
-  PresentedNotification,
-} from '../Notifier';
+import { notificationPayloadSchema } from '../../domain/notifications/notificationPayload';
+import type { NotificationRequest, NotificationResponse, PresentedNotification } from '../Notifier';
 
 /** A background task gets the native content, whose payload the library has not parsed. */
 type NativeContent = Notifications.NotificationContent & { dataString?: string };
-
-export function toContentInput(
-  payload: NotificationPayload,
-): Notifications.NotificationContentInput {
-  const { isSilent, isOngoing } = OPTIONS_BY_KIND[payload.kind];
-  return {
-    title: payload.title,
-    body: payload.body,
-    data: payload,
-    categoryIdentifier: payload.categoryId,
-    sound: !isSilent,
-    sticky: isOngoing,
-    autoDismiss: !isOngoing,
-  };
-}
-
-export function toTriggerInput(
-  fireAtMs: number,
-  repeat: NotificationRepeat,
-  channelId: string,
-): Notifications.NotificationTriggerInput {
-  const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
-  const date = new Date(fireAtMs);
-  return repeat === 'daily'
-    ? { type: DAILY, hour: date.getHours(), minute: date.getMinutes(), channelId }
-    : { type: DATE, date, channelId };
-}
 
 /** Returns null for a notification that is not Tarn's, such as Android's group summary. */
 export function parseRequest(
