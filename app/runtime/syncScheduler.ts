@@ -33,8 +33,11 @@ export function createSyncScheduler(syncs: DeviceSync[]): SyncScheduler {
   const health = createStore<SyncHealth>(() => ({ failedSyncIds: [] }));
 
   function recordResult(syncId: DeviceSyncId, didFail: boolean): void {
-    const otherIds = health.getState().failedSyncIds.filter((id) => id !== syncId);
-    health.setState({ failedSyncIds: didFail ? [...otherIds, syncId] : otherIds });
+    const { failedSyncIds } = health.getState();
+    if (didFail !== failedSyncIds.includes(syncId)) {
+      const otherIds = failedSyncIds.filter((id) => id !== syncId);
+      health.setState({ failedSyncIds: didFail ? [...otherIds, syncId] : otherIds });
+    }
   }
 
   async function runSync(sync: DeviceSync): Promise<void> {

@@ -7,6 +7,7 @@ export type LaunchRequest = { type: 'home' } | { type: 'habit'; habitId: string 
 export interface LaunchRequestState {
   /** Kept until a navigator is ready to show it. */
   pendingRequest: LaunchRequest | null;
+  requestCount: number;
 }
 
 export interface LaunchRequestStore extends ReadonlyStore<LaunchRequestState> {
@@ -15,10 +16,14 @@ export interface LaunchRequestStore extends ReadonlyStore<LaunchRequestState> {
 }
 
 export function createLaunchRequestStore(): LaunchRequestStore {
-  const { setState, ...store } = createStore<LaunchRequestState>(() => ({ pendingRequest: null }));
+  const { setState, ...store } = createStore<LaunchRequestState>(() => ({
+    pendingRequest: null,
+    requestCount: 0,
+  }));
   return {
     ...store,
-    submitRequest: (request) => setState({ pendingRequest: request }),
+    submitRequest: (request) =>
+      setState(({ requestCount }) => ({ pendingRequest: request, requestCount: requestCount + 1 })),
     clearRequest: () => setState({ pendingRequest: null }),
   };
 }

@@ -114,9 +114,6 @@ export function validateHabitDraft(
   const errors: HabitDraftErrors = Object.fromEntries(
     (result.error?.issues ?? []).map((issue) => [issue.path[0], issue.message]),
   );
-  if (errors.weekdays) {
-    errors.weekdays = 'Choose at least one day.';
-  }
   if (glassSize && amountPerUnit === null) {
     const rangeText = formatVolumeRange(GLASS_SIZE_ML_RANGE, glassSize.unit, formatNumber);
     errors.glassSize = `Choose a glass size ${rangeText}.`;

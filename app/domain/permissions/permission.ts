@@ -1,3 +1,9 @@
 export const PERMISSION_IDS = ['homeRole', 'notifications', 'exactAlarms'] as const;
 
 export type PermissionId = (typeof PERMISSION_IDS)[number];
+
+export const PERMISSION_NAMES: Record<PermissionId, string> = {
+  homeRole: 'Default home app',
+  notifications: 'Notifications',
+  exactAlarms: 'Exact alarms',
+};

@@ -19,7 +19,10 @@ const EPOCH_WEEKDAY = 4;
 export const dateKeySchema = z.iso.date();
 export const monthKeySchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const timestampSchema = z.iso.datetime();
-export const weekdaysSchema = z.array(z.int().min(0).max(6)).min(1).max(DAYS_PER_WEEK);
+export const weekdaysSchema = z
+  .array(z.int().min(0).max(6))
+  .min(1, 'Choose at least one day.')
+  .max(DAYS_PER_WEEK);
 
 export function padToTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useTheme } from '../../theme/theme';
+import { RADII, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+const PLOT_HEIGHT = 120;
+const AXIS_LABEL_HEIGHT = 20;
+const AXIS_LABEL_WIDTH = 96;
+const MIN_BAR_HEIGHT = 3;
+const BAR_WIDTH_RATIO = 0.7;
+const MUTED_OPACITY = 0.36;
+const MAX_FONT_SCALE = 1.2;
+
+export interface ChartBar {
+  key: string;
+  /** null means no data, and draws no bar; 0 draws a baseline mark. */
+  value: number | null;
+  label?: string;
+  accessibilityLabel: string;
+  isMuted?: boolean;
+}
+
+interface BarChartProps {
+  bars: ChartBar[];
+  color: string;
+  /** A dashed line, such as a target or an average. */
+  referenceLine?: { value: number; label: string };
+  onPressBar?(index: number): void;
+}
+
+export function BarChart({ bars, color, referenceLine, onPressBar }: BarChartProps): ReactElement {
+  const { colors } = useTheme();
+  const [plotSize, handlePlotLayout] = useMeasuredSize();
+  const plotWidth = plotSize?.width ?? 0;
+  const columnWidth = plotWidth / bars.length;
+  const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const maxValue = Math.max(referenceLine?.value ?? 0, ...bars.map((bar) => bar.value ?? 0)) || 1;
+
+  function getTop(value: number): number {
+    return PLOT_HEIGHT - Math.max(MIN_BAR_HEIGHT, (value / maxValue) * (PLOT_HEIGHT - SPACING.sm));
+  }
+
+  const lineTop = getTop(referenceLine?.value ?? 0);
+  return (
+    <View style={styles.chart}>
+      <View onLayout={handlePlotLayout} style={styles.plot}>
+        <Svg aria-hidden width={plotWidth} height={PLOT_HEIGHT} style={styles.drawing}>
+          {referenceLine && (
+            <Line
+              x2={plotWidth}
+              y1={lineTop}
+              y2={lineTop}
+              stroke={colors.outline}
+              strokeDasharray="3 3"
+            />
+          )}
+          {bars.map(
+            ({ key, value, isMuted }, index) =>
+              value !== null && (
+                <Rect
+                  key={key}
+                  x={index * columnWidth + (columnWidth - barWidth) / 2}
+                  y={getTop(value)}
+                  width={barWidth}
+                  height={PLOT_HEIGHT - getTop(value)}
+                  rx={Math.min(RADII.bar, barWidth / 3, (PLOT_HEIGHT - getTop(value)) / 2)}
+                  fill={value > 0 ? color : colors.outline}
+                  opacity={isMuted || value === 0 ? MUTED_OPACITY : 1}
+                />
+              ),
+          )}
+        </Svg>
+        {bars.map((bar, index) => (
+          <Pressable
+            key={bar.key}
+            role={onPressBar ? 'button' : 'img'}
+            aria-label={bar.accessibilityLabel}
+            onPress={onPressBar && (() => onPressBar(index))}
+            style={styles.column}
+          >
+            <AppText
+              isCentered
+              variant="captionStrong"
+              colorRole="secondaryText"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.axisLabel}
+            >
+              {bar.label}
+            </AppText>
+          </Pressable>
+        ))}
+      </View>
+      {referenceLine && (
+        <AppText
+          variant="captionStrong"
+          colorRole="secondaryText"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ marginTop: lineTop - SPACING.sm }}
+        >
+          {referenceLine.label}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  plot: { flex: 1, height: PLOT_HEIGHT + SPACING.xs + AXIS_LABEL_HEIGHT, flexDirection: 'row' },
+  drawing: { position: 'absolute' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  axisLabel: { width: AXIS_LABEL_WIDTH, pointerEvents: 'none' },
+});

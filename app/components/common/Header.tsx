@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { SIZES, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface HeaderProps {
+  title: string;
+  /** A form shows Close in place of Back. */
+  isForm?: boolean;
+  /** Secondary text at the right edge. */
+  detail?: string;
+  action?: ReactNode;
+}
+
+export function Header({ title, isForm = false, detail, action }: HeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={isForm ? 'close' : 'chevron-back'}
+        accessibilityLabel={isForm ? 'Close' : 'Back'}
+        onPress={navigation.goBack}
+      />
+      <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        {title}
+      </AppText>
+      {detail !== undefined && (
+        <AppText variant="small" colorRole="secondaryText">
+          {detail}
+        </AppText>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZES.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.xs,
+    paddingRight: SIZES.gutter,
+  },
+  title: { flex: 1, marginLeft: 2, marginRight: SPACING.lg },
+});

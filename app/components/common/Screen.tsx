@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, useTheme } from '../../theme/theme';
+import { SIZES, SPACING } from '../../theme/tokens';
+import { FailureBanner } from './FailureBanner';
+import { SnackbarHost } from './SnackbarHost';
+
+interface ScreenProps {
+  /** Drawn edge to edge behind everything else. */
+  background?: ReactNode;
+  header?: ReactNode;
+  /** Floats over the bottom of the content. */
+  toolbar?: ReactNode;
+  /** Sits below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: insets, keyboard avoidance, the failure banner and the snackbar. */
+export function Screen({
+  background,
+  header,
+  toolbar,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const insetPadding = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+
+  return (
+    // The keyboard covers the bottom inset, so the offset takes that padding back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isFocused}
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
+      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
+      {background}
+      <View style={[styles.column, insetPadding]}>
+        {header}
+        <FailureBanner />
+        <View style={styles.content}>
+          {children}
+          <View style={styles.overlay}>
+            {isFocused && <SnackbarHost />}
+            {toolbar}
+          </View>
+        </View>
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
+  content: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: SIZES.gutter,
+    right: SIZES.gutter,
+    bottom: SPACING.md,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,35 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { DeviceLocale } from '../domain/common/deviceLocale';
+import { createFormatters, type Formatters } from '../domain/common/formatters';
+import type { VolumeUnit } from '../domain/settings/settings';
+import { useRuntime } from '../runtime/runtimeContext';
+import { useSettings } from './useSettings';
+
+/** The phone's locale with the user's overrides applied, and the formatters for it. */
+export interface AppLocale extends DeviceLocale, Formatters {
+  volumeUnit: VolumeUnit;
+}
+
+export const LocaleContext = createContext<AppLocale | null>(null);
+
+/** Builds the value of `LocaleContext`. */
+export function useResolvedLocale(): AppLocale {
+  const deviceLocale = useStore(useRuntime().stores.system, (state) => state.locale);
+  const use24h = useSettings((settings) => settings.use24h);
+  const volumeUnit = useSettings((settings) => settings.volumeUnit);
+
+  return useMemo(() => {
+    const locale = { ...deviceLocale, uses24HourClock: use24h ?? deviceLocale.uses24HourClock };
+    const defaultVolumeUnit = locale.usesMetricUnits ? 'ml' : 'flOz';
+    return { ...locale, ...createFormatters(locale), volumeUnit: volumeUnit ?? defaultVolumeUnit };
+  }, [deviceLocale, use24h, volumeUnit]);
+}
+
+export function useLocale(): AppLocale {
+  const locale = useContext(LocaleContext);
+  if (locale === null) {
+    throw new Error('useLocale must be called under a LocaleContext provider');
+  }
+  return locale;
+}
