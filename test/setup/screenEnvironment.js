@@ -1,4 +1,4 @@
-const SkiaEnvironment = require('@shopify/react-native-skia/jestEnv.js');
+const SkiaEnvironment = require('@shopify/react-native-skia/jestEnv.js').default;
 const withTimeZoneControl = require('./withTimeZoneControl');
 
 module.exports = withTimeZoneControl(SkiaEnvironment);

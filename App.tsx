@@ -1,0 +1,63 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppearanceProvider } from './app/components/common/AppearanceProvider';
+import { useStartupStatus } from './app/hooks/useStartupStatus';
+import { AppNavigationContainer } from './app/navigation/AppNavigationContainer';
+import type { RouteParams } from './app/navigation/routes';
+import type { AppRuntime } from './app/runtime/createAppRuntime';
+import { RuntimeContext } from './app/runtime/runtimeContext';
+import { DrawerScreen } from './app/screens/DrawerScreen';
+import { HabitDetailScreen } from './app/screens/HabitDetailScreen';
+import { HabitEditorScreen } from './app/screens/HabitEditorScreen';
+import { HabitOrderScreen } from './app/screens/HabitOrderScreen';
+import { HabitsScreen } from './app/screens/HabitsScreen';
+import { HomeScreen } from './app/screens/HomeScreen';
+import { RecoveryScreen } from './app/screens/RecoveryScreen';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+function AppStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen
+        name="Drawer"
+        component={DrawerScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="Habits" component={HabitsScreen} />
+      <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
+      <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
+      <Stack.Screen name="HabitOrder" component={HabitOrderScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function App({ runtime }: { runtime: AppRuntime }): ReactElement | null {
+  const startupStatus = useStartupStatus(runtime);
+  const recoveryScreen = <RecoveryScreen services={runtime.services} />;
+  if (startupStatus !== 'ready') {
+    return startupStatus === 'failed' ? recoveryScreen : null;
+  }
+  return (
+    <ErrorBoundary fallback={recoveryScreen}>
+      <RuntimeContext value={runtime}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <AppearanceProvider>
+                <AppNavigationContainer>
+                  <AppStack />
+                </AppNavigationContainer>
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </RuntimeContext>
+    </ErrorBoundary>
+  );
+}

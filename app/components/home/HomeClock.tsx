@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getLocalTime } from '../../domain/time/timeOfDay';
+import { useLocale } from '../../hooks/useLocale';
+import { useMinuteStartMs, useToday } from '../../hooks/useSystemState';
+import { AppText } from '../common/AppText';
+
+/** The time and the date. It is the only part of an idle Home that renders each minute. */
+export function HomeClock(): ReactElement {
+  const { formatDate, formatTime } = useLocale();
+  const [digits, dayPeriod] = formatTime(getLocalTime(useMinuteStartMs())).split(/\s/);
+  return (
+    <View>
+      <AppText variant="clock" colorRole="accent" allowFontScaling={false} numberOfLines={1}>
+        {digits}
+        {dayPeriod && <AppText variant="section" colorRole="accent">{` ${dayPeriod}`}</AppText>}
+      </AppText>
+      <AppText variant="large">{formatDate(useToday(), 'weekdayMonthDay')}</AppText>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { FlatList, Pressable } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from '../components/common/AppText';
+import { FieldError } from '../components/common/FieldError';
+import { getAppKey } from '../domain/apps/installedApp';
+import { useRecoveryApps } from '../hooks/useRecoveryApps';
+import type { AppServices } from '../services/AppServices';
+import { createThemedStyles } from '../theme/theme';
+import { RADII, SIZES, SPACING } from '../theme/tokens';
+
+interface RecoveryScreenProps {
+  services: Pick<AppServices, 'installedApps' | 'lifecycle'>;
+}
+
+/**
+ * Shown when start-up or rendering fails. Tarn is the user's only home screen, so this lists their
+ * apps without any store, navigator or animation library.
+ */
+export function RecoveryScreen({ services }: RecoveryScreenProps): ReactElement {
+  const styles = useStyles();
+  const { apps, errorMessage, launchApp } = useRecoveryApps(services.installedApps);
+  return (
+    <SafeAreaProvider>
+      <SafeAreaView style={styles.screen}>
+        <AppText role="heading" variant="title">
+          Tarn ran into a problem
+        </AppText>
+        <AppText colorRole="secondaryText">You can still open your apps.</AppText>
+        <Pressable role="button" onPress={() => services.lifecycle.reload()} style={styles.button}>
+          <AppText isCentered variant="bodyStrong" colorRole="onPrimary">
+            Restart Tarn
+          </AppText>
+        </Pressable>
+        <FieldError message={errorMessage} />
+        <FlatList
+          data={apps}
+          keyExtractor={getAppKey}
+          renderItem={({ item: app }) => (
+            <Pressable role="button" onPress={() => launchApp(app)} style={styles.row}>
+              <AppText variant="large">
+                {app.isWorkProfile ? `${app.label} (Work)` : app.label}
+              </AppText>
+            </Pressable>
+          )}
+        />
+      </SafeAreaView>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: {
+    flex: 1,
+    gap: SPACING.sm,
+    paddingTop: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    backgroundColor: colors.background,
+  },
+  button: {
+    minHeight: SIZES.button,
+    justifyContent: 'center',
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.full,
+    backgroundColor: colors.primary,
+  },
+  row: { minHeight: SIZES.button, justifyContent: 'center' },
+}));
