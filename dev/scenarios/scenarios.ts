@@ -1,0 +1,36 @@
+import type { InstalledApp } from '../../app/domain/apps/installedApp';
+import { PERMISSION_IDS, type PermissionId } from '../../app/domain/permissions/permission';
+import { getLocalDate } from '../../app/domain/time/calendar';
+import { MAX_APPS, SAMPLE_APPS } from './sampleApps';
+import { createMaxHabitEntries, createSampleHabitEntries } from './sampleHabits';
+import type { StoredEntry } from './storedEntry';
+
+export const SCENARIO_NAMES = ['firstLaunch', 'noUserData', 'sampleData', 'maxLimits'] as const;
+
+export interface Scenario {
+  storedEntries: StoredEntry[];
+  apps: InstalledApp[];
+  grantedPermissionIds: readonly PermissionId[];
+}
+
+function createOnboardedScenario(apps: InstalledApp[], storedEntries: StoredEntry[]): Scenario {
+  return { apps, storedEntries, grantedPermissionIds: PERMISSION_IDS };
+}
+
+export function createScenario(name: string, nowMs: number): Scenario {
+  const today = getLocalDate(nowMs);
+  switch (name) {
+    case 'firstLaunch':
+      return { apps: SAMPLE_APPS, storedEntries: [], grantedPermissionIds: [] };
+    case 'noUserData':
+      return createOnboardedScenario(SAMPLE_APPS, []);
+    case 'sampleData':
+      return createOnboardedScenario(SAMPLE_APPS, createSampleHabitEntries(today));
+    case 'maxLimits':
+      return createOnboardedScenario(MAX_APPS, createMaxHabitEntries(today));
+    default:
+      throw new RangeError(
+        `scenario must be one of ${SCENARIO_NAMES.join(', ')}, received ${name}`,
+      );
+  }
+}
