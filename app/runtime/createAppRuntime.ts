@@ -61,7 +61,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
 
   const retryTask = createSerialTask(async () => {
     await startup;
-    await Promise.all([loadUnreadCollections(stores), stores.habitLogs.loadHistory()]);
+    await Promise.all([loadUnreadCollections(stores), stores.habitLogs.retryHistory()]);
     await database.flush();
     syncScheduler.runAll();
   });

@@ -61,12 +61,12 @@ describe('habitLogsStore', () => {
     expect(store.getState().historyStatus).toBe('failed');
   });
 
-  it('reads a failed month again with the next history load', async () => {
+  it('reads a failed month again on a retry', async () => {
     const { storage, store } = createSeededStore();
     storage.failNextRead('habitLogs/2026-12');
     await store.loadHistory();
 
-    await store.loadHistory();
+    await store.retryHistory();
 
     expect(listLoadedMonths(store)).toEqual(['2026-12', '2027-01']);
     expect(store.getState().historyStatus).toBe('ready');

@@ -15,8 +15,10 @@ export interface HabitLogsState {
 export interface HabitLogsStore extends ReadonlyStore<HabitLogsState> {
   /** Reads `month` once; later calls share the result. Resolves to false if the read failed. */
   loadMonth(month: MonthKey): Promise<boolean>;
-  /** Loads every stored month, and reads again the months that failed. */
+  /** Loads every stored month. */
   loadHistory(): Promise<void>;
+  /** Like `loadHistory`, and reads again the months that failed. */
+  retryHistory(): Promise<void>;
   /** Like `CollectionStore.update`, for one month. Await `loadMonth(month)` first. */
   updateMonth(month: MonthKey, transform: (monthLog: MonthLog) => MonthLog): boolean;
 }
@@ -63,11 +65,16 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
   async function loadHistory(): Promise<void> {
     const keys = await database.listKeys(HABIT_LOG_KEY_PREFIX);
     const storedMonths = (keys ?? []).map((key) => key.slice(HABIT_LOG_KEY_PREFIX.length));
-    const months = [...new Set([...storedMonths, ...failedMonths])];
-    failedMonths.forEach((month) => loadsByMonth.delete(month));
-    failedMonths.clear();
-    const didLoadMonths = await loadMonths(months);
+    const didLoadMonths = await loadMonths(storedMonths);
     setState({ historyStatus: keys !== null && didLoadMonths ? 'ready' : 'failed' });
+  }
+
+  async function retryHistory(): Promise<void> {
+    const months = [...failedMonths];
+    failedMonths.clear();
+    months.forEach((month) => loadsByMonth.delete(month));
+    await loadMonths(months);
+    await loadHistory();
   }
 
   function updateMonth(month: MonthKey, transform: (monthLog: MonthLog) => MonthLog): boolean {
@@ -83,5 +90,11 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
     return true;
   }
 
-  return { ...store, loadMonth: (month) => loadMonths([month]), loadHistory, updateMonth };
+  return {
+    ...store,
+    loadMonth: (month) => loadMonths([month]),
+    loadHistory,
+    retryHistory,
+    updateMonth,
+  };
 }
