@@ -11,6 +11,9 @@ import { ListRow } from './ListRow';
 const BUTTON_SIZE = 44;
 const INPUT_WIDTH = 58;
 
+/** The size of the controls at font scale 1, for neighboring rows to align with. */
+export const STEPPER_SIZE = { width: 2 * BUTTON_SIZE + INPUT_WIDTH, height: BUTTON_SIZE };
+
 interface StepperProps {
   label: string;
   subtitle?: string;
@@ -36,10 +39,13 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const value = Number.parseInt(text, 10) || 0;
+  const value = Number.parseFloat(text.replace(',', '.')) || 0;
+  // A typed value between two steps moves to the adjacent step, so 8.5 becomes 8 or 9.
+  const previousValue = (Math.ceil(value / step) - 1) * step;
+  const nextValue = (Math.floor(value / step) + 1) * step;
 
-  function changeValueBy(delta: number): void {
-    onChangeText(String(clampToRange(value + delta, range)));
+  function setValue(newValue: number): void {
+    onChangeText(String(clampToRange(newValue, range)));
   }
 
   const controls = (
@@ -49,7 +55,7 @@ export function Stepper({
         accessibilityLabel={`Decrease ${label}`}
         size={BUTTON_SIZE}
         isDisabled={value <= range.min}
-        onPress={() => changeValueBy(-step)}
+        onPress={() => setValue(previousValue)}
         style={styles.button}
       />
       <AppTextInput
@@ -66,7 +72,7 @@ export function Stepper({
         accessibilityLabel={`Increase ${label}`}
         size={BUTTON_SIZE}
         isDisabled={value >= range.max}
-        onPress={() => changeValueBy(step)}
+        onPress={() => setValue(nextValue)}
         style={styles.button}
       />
     </View>

@@ -28,6 +28,7 @@ export interface HabitDraft extends Omit<HabitFields, 'dailyTarget' | 'amountPer
   glassSize: GlassSizeDraft | null;
 }
 
+export type HabitDraftChanges = Partial<HabitDraft>;
 export type HabitDraftErrors = Partial<Record<keyof HabitDraft, string>>;
 
 type HabitDraftResult =
@@ -87,6 +88,16 @@ export function createDraftFromHabit(habit: Habit, volumeUnit: VolumeUnit): Habi
 /** Keeps the weekdays and reminders that the user has already chosen. */
 export function applyTemplate(draft: HabitDraft, template: HabitTemplate): HabitDraft {
   return { ...draft, ...template, dailyTarget: String(template.dailyTarget) };
+}
+
+/** Returns the fields of `draft` that differ from `initialDraft`. */
+export function getDraftChanges(initialDraft: HabitDraft, draft: HabitDraft): HabitDraftChanges {
+  const initialValues = new Map(Object.entries(initialDraft));
+  return Object.fromEntries(
+    Object.entries(draft).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues.get(field)),
+    ),
+  );
 }
 
 /** Returns water's resulting daily volume, or null while the target or the glass size is invalid. */

@@ -50,6 +50,10 @@ export function moveHabitToIndex(habits: Habit[], habitId: string, toIndex: numb
   return [...otherHabits.slice(0, index), movedHabit, ...otherHabits.slice(index)];
 }
 
+export function countReminders(habits: Habit[]): number {
+  return habits.reduce((sum, habit) => sum + habit.reminderTimes.length, 0);
+}
+
 export function findExceededLimit(habits: Habit[]): HabitRefusalReason | null {
   if (habits.length > MAX_HABIT_COUNT) {
     return 'habitLimit';
@@ -57,6 +61,5 @@ export function findExceededLimit(habits: Habit[]): HabitRefusalReason | null {
   if (habits.some((habit) => habit.reminderTimes.length > MAX_REMINDERS_PER_HABIT)) {
     return 'habitReminderLimit';
   }
-  const reminderCount = habits.reduce((sum, habit) => sum + habit.reminderTimes.length, 0);
-  return reminderCount > MAX_TOTAL_REMINDERS ? 'totalReminderLimit' : null;
+  return countReminders(habits) > MAX_TOTAL_REMINDERS ? 'totalReminderLimit' : null;
 }

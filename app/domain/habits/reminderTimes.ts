@@ -1,7 +1,14 @@
-import { clampToRange, type IntegerRange } from '../common/integerRange';
+import {
+  clampToRange,
+  createIntegerSchema,
+  type IntegerRange,
+  parseIntegerText,
+} from '../common/integerRange';
 import { MINUTES_PER_HOUR, type TimeOfDay, toMinuteOfDay, toTimeOfDay } from '../time/timeOfDay';
-import { type Habit, MAX_REMINDERS_PER_HABIT } from './habit';
+import { type Habit, MAX_REMINDERS_PER_HABIT, MAX_TOTAL_REMINDERS } from './habit';
 import { type HabitDay, isDayUnfinished } from './habitDay';
+import { countReminders } from './habitEdits';
+import { createRefusal } from './habitRefusal';
 
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const ROUNDING_STEP_MINUTES = 5;
@@ -13,12 +20,28 @@ export interface ReminderSpread {
   count: number;
 }
 
+/** A `ReminderSpread` with its count as typed. */
+interface SpreadDraft extends Omit<ReminderSpread, 'count'> {
+  count: string;
+}
+
+interface SpreadValidation {
+  /** Empty while there is an error. */
+  times: TimeOfDay[];
+  errors: Partial<Record<keyof SpreadDraft, string>>;
+}
+
 export const SPREAD_COUNT_RANGE: IntegerRange = { min: 2, max: MAX_REMINDERS_PER_HABIT };
 export const DEFAULT_REMINDER_SPREAD: ReminderSpread = {
   firstTime: '09:00',
   lastTime: '19:00',
   count: 6,
 };
+
+const spreadCountSchema = createIntegerSchema(
+  SPREAD_COUNT_RANGE,
+  `Choose between ${SPREAD_COUNT_RANGE.min} and ${SPREAD_COUNT_RANGE.max} reminders.`,
+);
 
 /** Returns `times` in chronological order, without duplicates. */
 export function mergeReminderTimes(times: readonly TimeOfDay[]): TimeOfDay[] {
@@ -40,6 +63,46 @@ export function spreadReminderTimes({ firstTime, lastTime, count }: ReminderSpre
     return toTimeOfDay((Math.round(minute / stepMinutes) * stepMinutes) % MINUTES_PER_DAY);
   });
   return mergeReminderTimes([firstTime, ...innerTimes, lastTime]);
+}
+
+/** Starts from the span of the sorted `currentTimes`, or from the default if they have none. */
+export function createSpreadDraft(currentTimes: TimeOfDay[]): SpreadDraft {
+  const [firstTime, ...laterTimes] = currentTimes;
+  const lastTime = laterTimes.at(-1);
+  if (firstTime === undefined || lastTime === undefined) {
+    return { ...DEFAULT_REMINDER_SPREAD, count: String(DEFAULT_REMINDER_SPREAD.count) };
+  }
+  return { firstTime, lastTime, count: String(currentTimes.length) };
+}
+
+export function validateSpreadDraft(draft: SpreadDraft): SpreadValidation {
+  if (draft.firstTime === draft.lastTime) {
+    return { times: [], errors: { lastTime: 'Choose a time other than the first.' } };
+  }
+  const count = spreadCountSchema.safeParse(parseIntegerText(draft.count));
+  return count.success
+    ? { times: spreadReminderTimes({ ...draft, count: count.data }), errors: {} }
+    : { times: [], errors: { count: count.error.issues[0]?.message } };
+}
+
+/** Returns the picker's initial value for a new reminder: an hour after the last of `times`. */
+export function suggestReminderTime(times: TimeOfDay[]): TimeOfDay {
+  const lastTime = times.at(-1);
+  return lastTime === undefined
+    ? DEFAULT_REMINDER_SPREAD.firstTime
+    : toTimeOfDay((toMinuteOfDay(lastTime) + MINUTES_PER_HOUR) % MINUTES_PER_DAY);
+}
+
+/** Returns why a habit cannot have `reminderCount` reminders beside `otherHabits`, or null. */
+export function findReminderLimitMessage(
+  reminderCount: number,
+  otherHabits: Habit[],
+): string | null {
+  if (reminderCount > MAX_REMINDERS_PER_HABIT) {
+    return createRefusal('habitReminderLimit').message;
+  }
+  const totalCount = countReminders(otherHabits) + reminderCount;
+  return totalCount > MAX_TOTAL_REMINDERS ? createRefusal('totalReminderLimit').message : null;
 }
 
 /** The times that "Remind me through the day" gives water. */

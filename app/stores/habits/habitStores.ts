@@ -1,3 +1,4 @@
+import type { HabitDraftChanges } from '../../domain/habits/habitDraft';
 import type { Clock } from '../../services/Clock';
 import type { Database } from '../../storage/database';
 import { createHabitDayActions, type HabitDayActions } from './habitDayActions';
@@ -10,6 +11,8 @@ export interface HabitStores {
   habitLogs: HabitLogsStore;
   /** Every user change to a habit or its logs. The actions keep the two stores consistent. */
   habitActions: HabitDayActions & HabitEditActions;
+  /** Unsaved edits by habit id, in memory only. The key `undefined` holds those of a new habit. */
+  habitDraftCache: Map<string | undefined, HabitDraftChanges>;
 }
 
 export function createHabitStores(database: Database, clock: Clock): HabitStores {
@@ -20,5 +23,5 @@ export function createHabitStores(database: Database, clock: Clock): HabitStores
     ...createHabitDayActions(dependencies),
     ...createHabitEditActions(dependencies),
   };
-  return { habits, habitLogs, habitActions };
+  return { habits, habitLogs, habitActions, habitDraftCache: new Map() };
 }

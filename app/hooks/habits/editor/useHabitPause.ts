@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+import { getLatestRevision } from '../../../domain/habits/habitRevisions';
+import { useRuntime } from '../../../runtime/runtimeContext';
+
+/** Pausing applies at once and leaves the editor's draft alone. */
+export function useHabitPause(habitId: string): { isPaused: boolean; togglePause(): void } {
+  const { habits, habitActions, snackbar } = useRuntime().stores;
+  const isPaused = useStore(habits, ({ data }) =>
+    data.some((habit) => habit.id === habitId && getLatestRevision(habit).isPaused),
+  );
+
+  function togglePause(): void {
+    const result = habitActions.setPaused(habitId, !isPaused);
+    const successText = isPaused ? 'Resumed from today.' : 'Paused from today.';
+    snackbar.showMessage({ text: result.isApplied ? successText : result.message });
+  }
+
+  return { isPaused, togglePause };
+}
