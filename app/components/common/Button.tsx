@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 
 export interface ButtonProps {
   label: string;
@@ -29,6 +29,9 @@ function getButtonColors(
   variant: ButtonVariant,
   customColor: string | undefined,
 ): { fill: string; border: string; content: string } {
+  if (variant === 'plain') {
+    return { fill: 'transparent', border: 'transparent', content: customColor ?? colors.text };
+  }
   if (variant === 'secondary') {
     return { fill: colors.card, border: colors.border, content: customColor ?? colors.text };
   }

@@ -5,6 +5,9 @@ import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** A longer title, such as a habit's name, is set smaller and may take two lines. */
+const MAX_SINGLE_LINE_TITLE_LENGTH = 18;
+
 interface HeaderProps {
   title: string;
   /** A form shows Close in place of Back. */
@@ -16,6 +19,7 @@ interface HeaderProps {
 
 export function Header({ title, isForm = false, detail, action }: HeaderProps): ReactElement {
   const navigation = useAppNavigation();
+  const isLongTitle = title.length > MAX_SINGLE_LINE_TITLE_LENGTH;
   return (
     <View style={styles.header}>
       <IconButton
@@ -23,7 +27,12 @@ export function Header({ title, isForm = false, detail, action }: HeaderProps): 
         accessibilityLabel={isForm ? 'Close' : 'Back'}
         onPress={navigation.goBack}
       />
-      <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isLongTitle ? 'section' : 'title'}
+        numberOfLines={isLongTitle ? 2 : 1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {detail !== undefined && (

@@ -11,6 +11,7 @@ import {
 import type { Habit } from './habit';
 import { getHabitDay, type HabitDay, listHabitDays } from './habitDay';
 import type { LogsByMonth } from './habitLog';
+import { getRevision } from './habitRevisions';
 import {
   type DayTotals,
   getBestStreak,
@@ -34,6 +35,11 @@ interface HabitDetailInput {
 
 export interface HabitDetail {
   todayDay: HabitDay;
+  /** Today's target, in milliliters for water. */
+  targetAmount: number;
+  isPaused: boolean;
+  /** False until a target is met or an earlier day is logged; the statistics are empty until then. */
+  hasHistory: boolean;
   currentStreak: number;
   bestStreak: number;
   /** Its `amount` is 0 for a habit that has never been logged. */
@@ -75,11 +81,16 @@ export function getHabitDetail(input: HabitDetailInput): HabitDetail {
   const days = listHabitDays(habit, logsByMonth, { firstDate, lastDate: today }, today);
   const yearDays = days.slice(-YEAR_DAY_COUNT);
   const last7Days = yearDays.slice(-DAYS_PER_WEEK);
+  const todayDay = getHabitDay(habit, logsByMonth, today, today);
+  const allTimeTotals = getDayTotals(days, today);
   return {
-    todayDay: getHabitDay(habit, logsByMonth, today, today),
+    todayDay,
+    targetAmount: todayDay.target * todayDay.amountPerUnit,
+    isPaused: getRevision(habit, today).isPaused,
+    hasHistory: allTimeTotals.doneDayCount > 0 || allTimeTotals.amount > todayDay.amount,
     currentStreak: getCurrentStreak(habit, logsByMonth, today),
     bestStreak: getBestStreak(days, today),
-    allTimeTotals: getDayTotals(days, today),
+    allTimeTotals,
     last30DayTotals: getDayTotals(yearDays.slice(-RECENT_DAY_COUNT), today),
     last7Days,
     last7DayTotals: getDayTotals(last7Days, today),

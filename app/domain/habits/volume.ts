@@ -3,6 +3,7 @@ import { createIntegerSchema, type IntegerRange } from '../common/integerRange';
 import type { VolumeUnit } from '../settings/settings';
 
 const ML_PER_LITER = 1000;
+const MIN_LITERS_WITHOUT_DECIMALS = 100;
 const ML_PER_US_FL_OZ = 29.5735;
 /** Amounts are whole ml, so eight 8 fl oz glasses make 64.1 fl oz. Larger volumes hide that error. */
 const MIN_FL_OZ_WITHOUT_DECIMALS = 20;
@@ -16,8 +17,8 @@ export const VOLUME_UNIT_LABELS: Record<VolumeUnit, string> = { ml: 'ml', flOz: 
 /** Formats in the user's locale, with at most 2 decimals. */
 export type FormatNumber = (value: number) => string;
 
-interface DrinkPreset {
-  label: string;
+export interface DrinkPreset {
+  label: 'Cup' | 'Can' | 'Bottle';
   volumeMl: number;
 }
 
@@ -51,7 +52,11 @@ export function getVolumeParts(
   scaleMl = volumeMl,
 ): { value: number; label: string } {
   if (unit === 'ml' && scaleMl >= ML_PER_LITER) {
-    return { value: volumeMl / ML_PER_LITER, label: 'L' };
+    const liters = volumeMl / ML_PER_LITER;
+    return {
+      value: liters >= MIN_LITERS_WITHOUT_DECIMALS ? Math.round(liters) : liters,
+      label: 'L',
+    };
   }
   const value = convertFromMl(volumeMl, unit);
   const label = VOLUME_UNIT_LABELS[unit];

@@ -1,0 +1,35 @@
+import type { HabitWeek } from '../../../domain/habits/habitDetail';
+import { type DateKey, getDayOfMonth } from '../../../domain/time/calendar';
+import { APPEARANCES_BY_STATUS, type DayAppearance } from './dayAppearance';
+
+/** The distance between the origins of adjacent cells. */
+export const CELL_PITCH = 16;
+
+/** Both are relative to a cell's origin, and centered in its 16 x 16 area. */
+const ROUNDED_SQUARE_PATH = 'm4.5 1.5h7q3 0 3 3v7q0 3-3 3h-7q-3 0-3-3v-7q0-3 3-3z';
+const DASH_PATH = 'm6 7.5h4v1h-4z';
+
+/** Returns one path per appearance, so that a year is at most six native views instead of 365. */
+export function buildCellPaths(weeks: HabitWeek[]): Map<DayAppearance, string> {
+  const pathsByAppearance = new Map<DayAppearance, string>();
+  weeks.forEach((week, columnIndex) => {
+    week.forEach((day, rowIndex) => {
+      if (day === null) {
+        return;
+      }
+      const appearance = APPEARANCES_BY_STATUS[day.status];
+      const shape = appearance === 'notDue' ? DASH_PATH : ROUNDED_SQUARE_PATH;
+      const cellPath = `M${columnIndex * CELL_PITCH} ${rowIndex * CELL_PITCH}${shape}`;
+      pathsByAppearance.set(appearance, (pathsByAppearance.get(appearance) ?? '') + cellPath);
+    });
+  });
+  return pathsByAppearance;
+}
+
+/** Returns the first date of each month, with the x offset of the week that contains it. */
+export function listMonthOffsets(weeks: HabitWeek[]): { date: DateKey; offset: number }[] {
+  return weeks.flatMap((week, columnIndex) => {
+    const firstDay = week.find((day) => day !== null && getDayOfMonth(day.date) === 1);
+    return firstDay ? [{ date: firstDay.date, offset: columnIndex * CELL_PITCH }] : [];
+  });
+}
