@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { SlideInView } from './SlideInView';
 import { TextButton } from './TextButton';
 
+/** The bottom padding that keeps a screen's controls clear of a one-line snackbar. */
+export const SNACKBAR_CLEARANCE = SIZES.touchTarget + SPACING.sm;
+
 /** Shows the snackbar store's message, unless a host that mounted later covers this one. */
 export function SnackbarHost(): ReactElement {
   const styles = useStyles();

@@ -1,9 +1,15 @@
 import type { VolumeUnit } from '../settings/settings';
 import type { DayChange } from './dayChange';
 import type { Habit } from './habit';
-import type { HabitDay } from './habitDay';
+import type { DayStatus, HabitDay } from './habitDay';
 import { formatUnitCount, getUnitLabel } from './habitUnits';
 import { type FormatNumber, formatVolume } from './volume';
+
+const NOTES_BY_STATUS: Partial<Record<DayStatus, string>> = {
+  skipped: 'Skipped',
+  paused: 'Paused',
+  beforeStart: 'Not started',
+};
 
 interface AmountLocale {
   volumeUnit: VolumeUnit;
@@ -15,14 +21,33 @@ export function formatDayCount(habit: Habit, day: HabitDay, formatNumber: Format
   return `${formatNumber(day.count)} / ${formatUnitCount(day.target, habit.unit, formatNumber)}`;
 }
 
-function formatChangedUnits(habit: Habit, unitCount: number, formatNumber: FormatNumber): string {
-  return unitCount === 1 && getUnitLabel(unitCount, habit.unit) === 'glass'
-    ? 'a glass'
-    : formatUnitCount(unitCount, habit.unit, formatNumber);
+/** Returns text such as "5 / 8 glasses · 1.25 L" or "Skipped · 0 / 20 pages". */
+export function describeHabitDay(
+  habit: Habit,
+  day: HabitDay,
+  { volumeUnit, formatNumber }: AmountLocale,
+): string {
+  const hasVolume = habit.builtIn && day.amount > 0;
+  const parts = [
+    NOTES_BY_STATUS[day.status],
+    formatDayCount(habit, day, formatNumber),
+    hasVolume && formatVolume(day.amount, volumeUnit, formatNumber),
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
-function describeDelta(delta: number, formatMagnitude: (magnitude: number) => string): string {
-  return `${delta < 0 ? 'Removed' : 'Added'} ${formatMagnitude(Math.abs(delta))}`;
+function getChangeVerb(delta: number): string {
+  return delta < 0 ? 'Removed' : 'Added';
+}
+
+/** Names every habit but water: several can share a unit, and Home's ring buttons show no name. */
+function describeUnitChange(habit: Habit, delta: number, formatNumber: FormatNumber): string {
+  const unitCount = Math.abs(delta);
+  const isOneGlass = unitCount === 1 && getUnitLabel(unitCount, habit.unit) === 'glass';
+  const unitText = isOneGlass ? 'a glass' : formatUnitCount(unitCount, habit.unit, formatNumber);
+  const text = `${getChangeVerb(delta)} ${unitText}`;
+  const preposition = delta < 0 ? 'from' : 'to';
+  return habit.builtIn ? text : `${text} ${preposition} ${habit.name}`;
 }
 
 /** Returns the confirmation of an applied `change`, such as "Added a glass". */
@@ -33,15 +58,11 @@ export function describeDayChange(
 ): string {
   switch (change.type) {
     case 'addUnits':
-      return describeDelta(change.unitCount, (unitCount) =>
-        formatChangedUnits(habit, unitCount, formatNumber),
-      );
+      return describeUnitChange(habit, change.unitCount, formatNumber);
     case 'addAmount':
-      return describeDelta(change.amount, (amount) =>
-        habit.builtIn
-          ? formatVolume(amount, volumeUnit, formatNumber)
-          : formatChangedUnits(habit, amount, formatNumber),
-      );
+      return habit.builtIn
+        ? `${getChangeVerb(change.amount)} ${formatVolume(Math.abs(change.amount), volumeUnit, formatNumber)}`
+        : describeUnitChange(habit, change.amount, formatNumber);
     case 'setCount':
       return `Set to ${formatUnitCount(change.count, habit.unit, formatNumber)}`;
     case 'complete':

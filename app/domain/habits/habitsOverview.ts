@@ -1,8 +1,12 @@
-import { type DateKey, DAYS_PER_WEEK } from '../time/calendar';
+import { type DateKey, DAYS_PER_WEEK, getWeekday, toDayIndex } from '../time/calendar';
 import type { Habit } from './habit';
 import { getHabitDay, type HabitDay, isDayUnfinished, listHabitDays } from './habitDay';
 import type { LogsByMonth } from './habitLog';
+import { getRevision } from './habitRevisions';
 import { getCurrentStreak, getDayTotals, getTrailingRange } from './habitStatistics';
+
+/** How far before the first habit's start the date selector reaches. */
+const BACKFILL_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
 /** Primitives and the stored habit: a row stays shallowly equal until its own habit changes. */
 export interface HabitRow extends HabitDay {
@@ -25,9 +29,9 @@ export interface HabitsSummary extends DueCounts {
 }
 
 export interface HabitsOverview {
-  /** Logging or skipping never moves a row out of this list. */
+  /** Includes habits that start later, so that filling in a day moves no row between the lists. */
   scheduledRows: HabitRow[];
-  /** Habits that are paused, off that weekday or not started yet. */
+  /** Habits that are paused or off that weekday. */
   unscheduledRows: HabitRow[];
   summary: HabitsSummary;
 }
@@ -50,6 +54,19 @@ export function getOverallProgress(
   return dueCount === 0 ? null : doneCount / dueCount;
 }
 
+/** Returns the number of dates, ending today, that the date selector offers. */
+export function countSelectableDays(habits: Habit[], today: DateKey): number {
+  const todayIndex = toDayIndex(today);
+  const firstIndex = Math.min(todayIndex, ...habits.map((habit) => toDayIndex(habit.startDate)));
+  return todayIndex - firstIndex + 1 + BACKFILL_DAY_COUNT;
+}
+
+/** Unlike `isScheduled`, this ignores the habit's start date. */
+function matchesSchedule({ habit, date }: HabitRow): boolean {
+  const { isPaused, weekdays } = getRevision(habit, date);
+  return !isPaused && weekdays.includes(getWeekday(toDayIndex(date)));
+}
+
 /** Returns the Habits screen's rows and summary for the selected `date`. */
 export function getHabitsOverview(
   habits: Habit[],
@@ -65,8 +82,8 @@ export function getHabitsOverview(
   const weekRange = getTrailingRange(today, DAYS_PER_WEEK);
   const recentDays = habits.flatMap((habit) => listHabitDays(habit, logsByMonth, weekRange, today));
   return {
-    scheduledRows: rows.filter((row) => row.isScheduled),
-    unscheduledRows: rows.filter((row) => !row.isScheduled),
+    scheduledRows: rows.filter(matchesSchedule),
+    unscheduledRows: rows.filter((row) => !matchesSchedule(row)),
     summary: {
       ...countDueDays(rows),
       last7DayRate: getDayTotals(recentDays, today).rate,

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { getDayEntry } from '../../domain/habits/dayEntry';
+import { WATER_HABIT_ID } from '../../domain/habits/waterHabit';
+import { useRuntime } from '../../runtime/runtimeContext';
+import type { AppStores } from '../../stores/appStores';
+import { useIsScreenVisible, useToday } from '../useSystemState';
+
+interface WaterReminderHint {
+  isShown: boolean;
+  hideHint(): void;
+}
+
+function canShowHint({ habits, settings }: AppStores): boolean {
+  const water = habits.getState().data.find(({ id }) => id === WATER_HABIT_ID);
+  const wasShown = settings.getState().data.dismissedHintIds.includes('waterReminders');
+  return !wasShown && water?.reminderTimes.length === 0;
+}
+
+/** Shows the hint once ever: from the first water logged on the calling screen until it is left. */
+export function useWaterReminderHint(): WaterReminderHint {
+  const { stores } = useRuntime();
+  const today = useToday();
+  const isVisible = useIsScreenVisible();
+  const [isShown, setIsShown] = useState(false);
+
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    const unsubscribe = stores.habitLogs.subscribe((state, previousState) => {
+      const entry = getDayEntry(state.logsByMonth, WATER_HABIT_ID, today);
+      const previousEntry = getDayEntry(previousState.logsByMonth, WATER_HABIT_ID, today);
+      if (entry.amount > previousEntry.amount && canShowHint(stores)) {
+        const isRecorded = stores.settings.dismissHint('waterReminders');
+        setIsShown(isRecorded);
+      }
+    });
+    return () => {
+      unsubscribe();
+      setIsShown(false);
+    };
+  }, [stores, today, isVisible]);
+
+  return { isShown, hideHint: () => setIsShown(false) };
+}
