@@ -23,7 +23,7 @@ describe('formatTodayStatus', () => {
     ['3 pages to go', {}, 0],
     ['1 page to go', {}, 2],
     ['Done for today', {}, 3],
-    ['2 over your target', {}, 5],
+    ['2 over target', {}, 5],
     ['Skipped today', {}, 'skipped'],
     ['Paused', { isPaused: true }, 0],
     ['Not scheduled today', { weekdays: [0] }, 1],

@@ -53,7 +53,7 @@ export function formatTodayStatus(
   const { count, target, status } = todayDay;
   switch (status) {
     case 'done':
-      return count > target ? `${formatNumber(count - target)} over your target` : 'Done for today';
+      return count > target ? `${formatNumber(count - target)} over target` : 'Done for today';
     case 'skipped':
       return 'Skipped today';
     case 'paused':

@@ -12,6 +12,7 @@ describe('formatVolume', () => {
     [830, 'ml', '830 ml'],
     [1000, 'ml', '1 L'],
     [1250, 'ml', '1.25 L'],
+    [329250, 'ml', '329 L'],
     [250, 'flOz', '8.5 fl oz'],
     [1896, 'flOz', '64 fl oz'],
   ])('formats %i ml in %s as %s', (volumeMl, unit, expectedText) => {

@@ -16,6 +16,7 @@ test('habit detail', async ({ phone, page }) => {
   await phone.tapButton('Edit or skip today');
   await phone.tapButton('Skip day');
   await phone.saveScreenshot('detail-skipped');
+  await phone.tapButton('Undo');
   await openHabitDetail(page, 'Call family');
   await phone.saveScreenshot('detail-unscheduled');
   await page.evaluate(() => {

@@ -44,8 +44,7 @@ export function CountProgressCard(props: ProgressCardProps): ReactElement {
       logButton={{ label: 'Add one', accessibilityLabel: `Add one to ${habit.name}` }}
       secondaryAction={{
         icon: 'checkmark-done',
-        label: 'Complete',
-        accessibilityLabel: 'Complete today',
+        label: 'Complete today',
         isDisabled: todayDay.status === 'done',
         onPress: () => void changeHabitDay(habit, { type: 'complete' }),
       }}

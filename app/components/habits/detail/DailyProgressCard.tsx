@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     marginTop: SPACING.sm,
     marginBottom: SPACING.lg,
-    paddingLeft: SPACING.sm,
+    paddingLeft: SPACING.xs,
   },
   primaryRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   primaryButton: { flex: 1 },

@@ -46,7 +46,7 @@ export function DailyProgressSummary({
         Today
       </AppText>
       <AppText
-        variant={day.count > MAX_HERO_COUNT ? 'figure' : 'hero'}
+        variant={Math.max(day.count, day.target) > MAX_HERO_COUNT ? 'figure' : 'hero'}
         maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
       >
         {formatNumber(day.count)}
