@@ -11,6 +11,9 @@ import { useDaySheetTarget } from '../hooks/habits/useDaySheetTarget';
 import { useHabitsOverview } from '../hooks/habits/useHabitsOverview';
 import { useSelectedDate } from '../hooks/habits/useSelectedDate';
 import { useLocale } from '../hooks/useLocale';
+import { SIZES, SPACING } from '../theme/tokens';
+
+const LOG_BUTTON_COLUMN_WIDTH = SIZES.touchTarget + SPACING.xl;
 
 export function HabitsScreen(): ReactElement {
   const { formatDate } = useLocale();
@@ -27,7 +30,11 @@ export function HabitsScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<Header title="Habits" detail={monthText} />} toolbar={<HabitsToolbar />}>
+    <Screen
+      header={<Header title="Habits" detail={monthText} />}
+      toolbar={<HabitsToolbar />}
+      snackbarRightInset={LOG_BUTTON_COLUMN_WIDTH}
+    >
       <DateSelector
         ref={dateSelectorRef}
         selectedDate={selectedDate}

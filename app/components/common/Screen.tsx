@@ -17,6 +17,8 @@ interface ScreenProps {
   toolbar?: ReactNode;
   /** Sits below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Keeps the snackbar off a column of buttons, where a repeated tap would press its action. */
+  snackbarRightInset?: number;
   children: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Screen({
   header,
   toolbar,
   footer,
+  snackbarRightInset = 0,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -55,7 +58,7 @@ export function Screen({
         <View style={styles.content}>
           {children}
           <View style={styles.overlay}>
-            {isFocused && <SnackbarHost />}
+            <View style={{ marginRight: snackbarRightInset }}>{isFocused && <SnackbarHost />}</View>
             {toolbar}
           </View>
         </View>

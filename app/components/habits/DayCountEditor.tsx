@@ -59,7 +59,7 @@ export function DayCountEditor({ habit, color, sheet }: DayCountEditorProps): Re
       </View>
       <AppText isCentered colorRole="secondaryText">
         {`of ${formatUnitCount(day.target, habit.unit, formatNumber)}`}
-        {habit.builtIn && ` · ${formatVolume(day.amount, volumeUnit, formatNumber)}`}
+        {habit.builtIn && ` · ${formatVolume(day.amount, volumeUnit, formatNumber)} logged`}
         {day.isSkipped && ' · Skipped'}
       </AppText>
       <FieldError message={sheet.countError} />

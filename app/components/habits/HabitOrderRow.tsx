@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   row: { position: 'absolute', top: 0, left: 0, right: 0 },
   card: { height: SIZES.row, flexDirection: 'row', paddingVertical: 0, paddingRight: 0 },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  position: { minWidth: 18 },
+  position: { minWidth: 26 },
   name: { flex: 1 },
   handle: { width: SIZES.row, alignItems: 'center', justifyContent: 'center' },
 });

@@ -30,7 +30,12 @@ export function WaterReminderHint(): ReactElement | null {
     <SlideInView aria-live="polite" distance={SPACING.xs} style={styles.hint}>
       <PressableScale hitSlop={SPACING.xs} onPress={acceptHint} style={styles.acceptButton}>
         <Icon name="alarm-outline" colorRole="accent" />
-        <AppText {...WIDGET_TEXT_PROPS} variant="smallStrong" style={styles.label}>
+        <AppText
+          {...WIDGET_TEXT_PROPS}
+          variant="smallStrong"
+          colorRole="accent"
+          style={styles.label}
+        >
           Remind me through the day
         </AppText>
       </PressableScale>

@@ -1,6 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createTestHabit, createTestLogs, repeatAmount } from '../../../test/fixtures/habits';
-import { getHabitsOverview, getHomeHabitIds, getOverallProgress } from './habitsOverview';
+import {
+  countSelectableDays,
+  getHabitsOverview,
+  getHomeHabitIds,
+  getOverallProgress,
+} from './habitsOverview';
 
 const TODAY = '2027-01-21';
 const habits = [
@@ -23,6 +28,12 @@ describe('getHabitsOverview', () => {
     expect(unscheduledRows.map((row) => row.habit.id)).toEqual(['paused']);
   });
 
+  it('lists a habit with the scheduled ones on a date before its start', () => {
+    const { unscheduledRows } = getHabitsOverview(habits, logs, '2027-01-10', TODAY);
+
+    expect(unscheduledRows.map((row) => row.habit.id)).toEqual(['paused']);
+  });
+
   it('summarizes the due habits', () => {
     const { summary } = getHabitsOverview(habits, logs, TODAY, TODAY);
 
@@ -40,6 +51,12 @@ describe('getHabitsOverview', () => {
       true,
       false,
     ]);
+  });
+});
+
+describe('countSelectableDays', () => {
+  it('reaches eight weeks before the earliest start', () => {
+    expect(countSelectableDays(habits, TODAY)).toBe(77);
   });
 });
 

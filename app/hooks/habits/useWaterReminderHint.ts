@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { getDayEntry } from '../../domain/habits/dayEntry';
 import { WATER_HABIT_ID } from '../../domain/habits/waterHabit';
+import { getMonthKey } from '../../domain/time/calendar';
 import { useRuntime } from '../../runtime/runtimeContext';
 import type { AppStores } from '../../stores/appStores';
 import { useIsScreenVisible, useToday } from '../useSystemState';
@@ -30,7 +31,8 @@ export function useWaterReminderHint(): WaterReminderHint {
     const unsubscribe = stores.habitLogs.subscribe((state, previousState) => {
       const entry = getDayEntry(state.logsByMonth, WATER_HABIT_ID, today);
       const previousEntry = getDayEntry(previousState.logsByMonth, WATER_HABIT_ID, today);
-      if (entry.amount > previousEntry.amount && canShowHint(stores)) {
+      const wasLoaded = getMonthKey(today) in previousState.logsByMonth;
+      if (wasLoaded && entry.amount > previousEntry.amount && canShowHint(stores)) {
         const isRecorded = stores.settings.dismissHint('waterReminders');
         setIsShown(isRecorded);
       }

@@ -1,11 +1,13 @@
 import { test } from '../phone';
 
+const SNACKBAR_DURATION_MS = 5000;
+
 test('a new user', async ({ phone, page }) => {
   await phone.openScenario('noUserData');
   await phone.tapButton('Log Water');
   await phone.saveScreenshot('habits-home-hint');
   await phone.tapButton('Habits');
-  await phone.advanceClock(6000);
+  await phone.advanceClock(SNACKBAR_DURATION_MS);
   await phone.saveScreenshot('habits-new');
   await page.getByRole('radio', { name: /^Yesterday/ }).tap();
   await phone.saveScreenshot('habits-before-start');
@@ -23,13 +25,17 @@ test('months of use', async ({ phone, page }) => {
   await phone.saveScreenshot('habits-day-sheet');
   await phone.getField('Count').fill('2.5');
   await phone.tapButton('Save');
-  await phone.advanceClock(6000);
+  await phone.advanceClock(SNACKBAR_DURATION_MS);
   await phone.saveScreenshot('habits-day-sheet-error');
   await phone.getField('Count').fill('3');
   await phone.tapButton('Skip day');
-  await phone.advanceClock(6000);
+  await phone.advanceClock(SNACKBAR_DURATION_MS);
   await phone.tapButton(/^Not scheduled/);
   await phone.saveScreenshot('habits-unscheduled');
+  await phone.swipeFrom(page.getByRole('radio', { name: /^Friday,? 15 January/ }), 280, 0);
+  await phone.tapButton('Log Read');
+  await phone.saveScreenshot('habits-scrolled');
+  await phone.advanceClock(SNACKBAR_DURATION_MS);
   await phone.tapButton('Reorder habits');
   await phone.saveScreenshot('habits-order');
   await phone.tapButton(/^Move Read/);
@@ -43,8 +49,20 @@ test('100 habits', async ({ phone }) => {
   await phone.tapButton('New habit');
   await phone.saveScreenshot('habits-max');
   await phone.tapButton('Reorder habits');
-  await phone.advanceClock(6000);
+  await phone.advanceClock(SNACKBAR_DURATION_MS);
   await phone.saveScreenshot('habits-order-max');
+});
+
+test('nothing scheduled', async ({ phone }) => {
+  await phone.openScenario('noUserData');
+  await phone.tapButton(/^Water, /);
+  await phone.tapButton(/^Edit/);
+  await phone.tapButton(/^Pause/);
+  await phone.pressHome();
+  await phone.advanceClock(SNACKBAR_DURATION_MS);
+  await phone.saveScreenshot('habits-home-rest');
+  await phone.tapButton('No habits scheduled today');
+  await phone.saveScreenshot('habits-rest');
 });
 
 test('habits that failed to load', async ({ phone, page }) => {
