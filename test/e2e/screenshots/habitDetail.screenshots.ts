@@ -72,3 +72,13 @@ test.describe('American locale', () => {
     await phone.saveScreenshot('water-fl-oz');
   });
 });
+
+test('history in grayscale', async ({ phone, page }) => {
+  await phone.openScenario('sampleData');
+  await page.addStyleTag({ content: 'html { filter: grayscale(1) }' });
+  await openHabitDetail(page, 'Read');
+  await phone.tapButton('Previous month');
+  await phone.tapButton('Previous month');
+  await page.getByRole('img', { name: 'Past year' }).scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('detail-grayscale');
+});
