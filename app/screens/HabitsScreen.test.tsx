@@ -152,7 +152,7 @@ describe('adding a habit', () => {
     await openHabitsScreen(createTestDevice());
 
     expect(screen.getByText('A fresh start')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Choose a habit' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Add a habit of your own/ })).toBeOnTheScreen();
   });
 
   it('explains the limit at 100 habits', async () => {

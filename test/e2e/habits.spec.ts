@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './phone';
 
-/** In Chromium, a fling in progress overrides a programmatic scroll. */
+/** In Chromium, a fling in progress consumes the next tap and overrides a programmatic scroll. */
 const FLING_DURATION_MS = 1500;
 
 test('a new user logs habits, reloads and opens an app', async ({ phone, page }) => {
@@ -22,6 +22,7 @@ test('a new user logs habits, reloads and opens an app', async ({ phone, page })
   await expect(phone.getButton('Floss, 1 / 2 times')).toBeVisible();
 
   await phone.swipeFrom({ x: 180, y: 500 }, 0, -250);
+  await page.waitForTimeout(FLING_DURATION_MS);
   await phone.tapButton('Browser');
   await expect(phone.getHeading('Browser')).toBeVisible();
 });

@@ -15,7 +15,7 @@ export function FloatingToolbar({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   toolbar: {
     alignSelf: 'flex-end',
     maxWidth: '100%',
@@ -25,7 +25,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.full,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    // A shadow does not show on a dark background, so a lighter fill sets it off from the cards.
+    backgroundColor: isDark ? colors.surface : colors.card,
     boxShadow: FLOATING_SHADOW,
   },
 }));

@@ -8,6 +8,7 @@ import { getHabitColor } from '../../theme/habitColors';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import type { ButtonProps } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { ProgressBar } from '../common/ProgressBar';
 import { Sheet } from '../common/Sheet';
@@ -27,6 +28,9 @@ export function HabitDaySheet({ habit, date, onClose }: HabitDaySheetProps): Rea
   const sheet = useHabitDaySheet(habit, date, onClose);
   const { day, hasTypedCount } = sheet;
   const isComplete = day.status === 'done' && !hasTypedCount;
+  const completeButton: ButtonProps = isComplete
+    ? { label: 'Completed', variant: 'secondary', onPress: onClose }
+    : { label: 'Complete', onPress: () => void sheet.applyChangeAndClose({ type: 'complete' }) };
 
   function toggleSkipped(): void {
     if (day.isSkipped) {
@@ -54,13 +58,7 @@ export function HabitDaySheet({ habit, date, onClose }: HabitDaySheetProps): Rea
       </View>
       <ButtonRow
         secondary={{ label: day.isSkipped ? 'Unskip day' : 'Skip day', onPress: toggleSkipped }}
-        primary={{
-          label: isComplete ? 'Completed' : 'Complete',
-          icon: 'checkmark',
-          color,
-          isDisabled: isComplete,
-          onPress: () => void sheet.applyChangeAndClose({ type: 'complete' }),
-        }}
+        primary={{ ...completeButton, icon: 'checkmark', color }}
       />
       <AppText isCentered variant="caption" colorRole="secondaryText">
         A skipped day never breaks a streak.

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { EmptyState } from '../common/EmptyState';
+import { NewHabitPrompt } from './NewHabitPrompt';
 
 /** Explains a list without cards, or invites a second habit. */
 export function HabitListFooter({ hasCards }: { hasCards: boolean }): ReactElement | null {
-  const navigation = useAppNavigation();
   const { data: habits, status } = useStore(useRuntime().stores.habits);
 
   if (status === 'failed') {
@@ -27,19 +26,5 @@ export function HabitListFooter({ hasCards }: { hasCards: boolean }): ReactEleme
       />
     );
   }
-  if (habits.every((habit) => habit.builtIn)) {
-    return (
-      <EmptyState
-        icon="leaf-outline"
-        title="Room for one more"
-        message="A few pages, a short walk, a quiet minute. Start with something small."
-        action={{
-          label: 'Choose a habit',
-          variant: 'secondary',
-          onPress: () => navigation.navigate('HabitEditor'),
-        }}
-      />
-    );
-  }
-  return null;
+  return habits.every((habit) => habit.builtIn) ? <NewHabitPrompt /> : null;
 }

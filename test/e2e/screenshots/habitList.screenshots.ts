@@ -32,8 +32,8 @@ test('months of use', async ({ phone, page }) => {
   await phone.advanceClock(SNACKBAR_DURATION_MS);
   await phone.tapButton(/^Not scheduled/);
   await phone.saveScreenshot('habits-unscheduled');
-  await phone.swipeFrom(page.getByRole('radio', { name: /^Friday,? 15 January/ }), 280, 0);
   await phone.tapButton('Log Read');
+  await phone.swipeFrom(page.getByRole('radio', { name: /^Friday,? 15 January/ }), 280, 0);
   await phone.saveScreenshot('habits-scrolled');
   await phone.advanceClock(SNACKBAR_DURATION_MS);
   await phone.tapButton('Reorder habits');
@@ -56,7 +56,7 @@ test('100 habits', async ({ phone }) => {
 test('nothing scheduled', async ({ phone }) => {
   await phone.openScenario('noUserData');
   await phone.tapButton(/^Water, /);
-  await phone.tapButton(/^Edit/);
+  await phone.tapButton('Edit Water');
   await phone.tapButton(/^Pause/);
   await phone.pressHome();
   await phone.advanceClock(SNACKBAR_DURATION_MS);
