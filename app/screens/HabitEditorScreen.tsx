@@ -37,7 +37,7 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
         {editor.isRestored && (
           <Notice
             icon="create-outline"
-            message="Your unsaved changes are still here."
+            message="Unsaved changes restored."
             actionLabel="Start over"
             onAction={editor.resetDraft}
           />

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { clampToRange, type IntegerRange } from '../../domain/common/integerRange';
 import { createThemedStyles } from '../../theme/theme';
-import { RADII, SPACING } from '../../theme/tokens';
+import { RADII } from '../../theme/tokens';
 import { AppTextInput } from './AppTextInput';
-import { FieldError } from './FieldError';
+import { FieldRow } from './FieldRow';
 import { IconButton } from './IconButton';
-import { ListRow } from './ListRow';
 
 const BUTTON_SIZE = 44;
 const INPUT_WIDTH = 58;
@@ -78,17 +77,11 @@ export function Stepper({
     </View>
   );
 
-  return (
-    <View style={error !== undefined && styles.invalid}>
-      <ListRow title={label} subtitle={subtitle} trailing={controls} />
-      <FieldError message={error} />
-    </View>
-  );
+  return <FieldRow title={label} subtitle={subtitle} trailing={controls} error={error} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   controls: { flexDirection: 'row', alignItems: 'center' },
   button: { borderRadius: RADII.cell, backgroundColor: colors.surface },
   input: { textAlign: 'center' },
-  invalid: { paddingBottom: SPACING.sm },
 }));

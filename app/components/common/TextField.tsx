@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   focusedFrame: { borderColor: colors.primary },

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { createThemedStyles } from '../../../theme/theme';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { AppTextInput } from '../../common/AppTextInput';
-import { FieldError } from '../../common/FieldError';
-import { ListRow } from '../../common/ListRow';
+import { FieldRow } from '../../common/FieldRow';
 import { STEPPER_SIZE } from '../../common/Stepper';
 import type { DraftSectionProps } from './draftSectionProps';
 
@@ -23,12 +21,7 @@ export function UnitRow({ draft, errors, onChange }: DraftSectionProps): ReactEl
       style={styles.input}
     />
   );
-  return (
-    <View style={errors.unit !== undefined && styles.invalid}>
-      <ListRow title="Unit" trailing={input} />
-      <FieldError message={errors.unit} />
-    </View>
-  );
+  return <FieldRow title="Unit" trailing={input} error={errors.unit} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -40,5 +33,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     textAlign: 'center',
   },
-  invalid: { paddingBottom: SPACING.sm },
 }));

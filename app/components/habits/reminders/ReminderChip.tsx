@@ -8,7 +8,7 @@ import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { PressableScale } from '../../common/PressableScale';
 
-const HIT_SLOP = { top: SPACING.xs, bottom: SPACING.xs, right: SPACING.sm };
+const HIT_SLOP = { top: SPACING.xs, bottom: SPACING.xs, left: 5, right: SPACING.sm };
 
 interface ReminderChipProps {
   time: TimeOfDay;
@@ -50,6 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  time: { minHeight: 40, justifyContent: 'center', paddingLeft: SPACING.lg },
-  remove: { width: 40, alignItems: 'center', justifyContent: 'center' },
+  time: { minHeight: 40, justifyContent: 'center', paddingLeft: 14 },
+  remove: { width: 35, alignItems: 'center', justifyContent: 'center' },
 }));

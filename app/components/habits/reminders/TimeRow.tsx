@@ -3,8 +3,7 @@ import type { TimeOfDay } from '../../../domain/time/timeOfDay';
 import { useLocale } from '../../../hooks/useLocale';
 import { AppText } from '../../common/AppText';
 import { DateTimeDialog } from '../../common/DateTimeDialog';
-import { FieldError } from '../../common/FieldError';
-import { ListRow } from '../../common/ListRow';
+import { FieldRow } from '../../common/FieldRow';
 
 interface TimeRowProps {
   title: string;
@@ -25,13 +24,13 @@ export function TimeRow({ title, time, error, onChange }: TimeRowProps): ReactEl
 
   return (
     <>
-      <ListRow
+      <FieldRow
         hasChevron
         title={title}
+        error={error}
         trailing={<AppText variant="bodyStrong">{formatTime(time)}</AppText>}
         onPress={() => setIsPickerOpen(true)}
       />
-      <FieldError message={error} />
       {isPickerOpen && (
         <DateTimeDialog
           mode="time"

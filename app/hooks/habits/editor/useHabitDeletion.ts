@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { countLoggedDays } from '../../../domain/habits/dayEntry';
+import { createRefusal } from '../../../domain/habits/habitRefusal';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/runtimeContext';
-import { runWithHabit } from '../../../stores/habits/runWithHabit';
 
 export interface PendingDeletion {
   habitName: string;
@@ -27,10 +27,17 @@ export function useHabitDeletion(
 
   async function requestDeletion(): Promise<void> {
     await habitLogs.loadHistory();
-    const loggedDayCount = countLoggedDays(habitLogs.getState().logsByMonth, habitId);
-    runWithHabit(habits, habitId, ({ name }) =>
-      setPendingDeletion({ habitName: name, loggedDayCount }),
-    );
+    const { logsByMonth, historyStatus } = habitLogs.getState();
+    const habit = habits.getState().data.find(({ id }) => id === habitId);
+    // With a month unread, the confirmation would understate the history.
+    if (habit === undefined || historyStatus !== 'ready') {
+      snackbar.showMessage({ text: createRefusal('storageUnavailable').message });
+      return;
+    }
+    setPendingDeletion({
+      habitName: habit.name,
+      loggedDayCount: countLoggedDays(logsByMonth, habitId),
+    });
   }
 
   async function confirmDeletion(): Promise<void> {

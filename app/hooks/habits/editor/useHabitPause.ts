@@ -11,8 +11,9 @@ export function useHabitPause(habitId: string): { isPaused: boolean; togglePause
 
   function togglePause(): void {
     const result = habitActions.setPaused(habitId, !isPaused);
-    const successText = isPaused ? 'Resumed from today.' : 'Paused from today.';
-    snackbar.showMessage({ text: result.isApplied ? successText : result.message });
+    if (!result.isApplied) {
+      snackbar.showMessage({ text: result.message });
+    }
   }
 
   return { isPaused, togglePause };

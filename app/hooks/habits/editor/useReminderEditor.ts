@@ -82,6 +82,7 @@ export function useReminderEditor({
   }
 
   function confirmTime(time: TimeOfDay, otherTimes: TimeOfDay[]): void {
+    setDialog(null);
     if (otherTimes.includes(time)) {
       snackbar.showMessage({ text: `Merged with your ${formatTime(time)} reminder.` });
     }
