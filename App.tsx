@@ -10,13 +10,22 @@ import { AppNavigationContainer } from './app/navigation/AppNavigationContainer'
 import type { RouteParams } from './app/navigation/routes';
 import type { AppRuntime } from './app/runtime/createAppRuntime';
 import { RuntimeContext } from './app/runtime/runtimeContext';
+import { AccessibilityDisclosureScreen } from './app/screens/AccessibilityDisclosureScreen';
+import { BlockedAppScreen } from './app/screens/BlockedAppScreen';
+import { BlockListScreen } from './app/screens/BlockListScreen';
 import { DrawerScreen } from './app/screens/DrawerScreen';
+import { FocusScreen } from './app/screens/FocusScreen';
+import { GuideScreen } from './app/screens/GuideScreen';
+import { GuideTopicScreen } from './app/screens/GuideTopicScreen';
 import { HabitDetailScreen } from './app/screens/HabitDetailScreen';
 import { HabitEditorScreen } from './app/screens/HabitEditorScreen';
 import { HabitOrderScreen } from './app/screens/HabitOrderScreen';
 import { HabitsScreen } from './app/screens/HabitsScreen';
+import { HiddenAppsScreen } from './app/screens/HiddenAppsScreen';
 import { HomeScreen } from './app/screens/HomeScreen';
 import { RecoveryScreen } from './app/screens/RecoveryScreen';
+import { TasksScreen } from './app/screens/TasksScreen';
+import { WellbeingScreen } from './app/screens/WellbeingScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -33,6 +42,19 @@ function AppStack(): ReactElement {
       <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
       <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
       <Stack.Screen name="HabitOrder" component={HabitOrderScreen} />
+      <Stack.Screen name="HiddenApps" component={HiddenAppsScreen} />
+      <Stack.Screen name="Tasks" component={TasksScreen} />
+      <Stack.Screen name="Focus" component={FocusScreen} />
+      <Stack.Screen name="BlockList" component={BlockListScreen} />
+      <Stack.Screen
+        name="BlockedApp"
+        component={BlockedAppScreen}
+        options={{ animation: 'none' }}
+      />
+      <Stack.Screen name="AccessibilityDisclosure" component={AccessibilityDisclosureScreen} />
+      <Stack.Screen name="Wellbeing" component={WellbeingScreen} />
+      <Stack.Screen name="Guide" component={GuideScreen} />
+      <Stack.Screen name="GuideTopic" component={GuideTopicScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PERMISSION_IDS } from '../app/domain/permissions/permission';
 import { createFakeDevice, type FakeDevice } from '../test/fakes/fakeDevice';
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../test/fakes/fakeLocalization';
+import { addSampleUsage } from './scenarios/sampleUsage';
 import { createScenario, type Scenario } from './scenarios/scenarios';
 
 const SNAPSHOT_KEY = 'tarn-preview';
@@ -52,6 +53,8 @@ export async function createPreviewDevice(): Promise<FakeDevice> {
     locale: navigator.language.startsWith('en-US') ? AMERICAN_LOCALE : BRITISH_LOCALE,
   });
   storedEntries.forEach(([key, value]) => device.keyValueStorage.valuesByKey.set(key, value));
+  device.clipboard.copyText = (text) => navigator.clipboard.writeText(text);
+  addSampleUsage(device);
   followBrowserClock(device);
   // A reload, a closed tab and a tab switch all hide the page first.
   document.addEventListener('visibilitychange', () => saveSnapshot(device));

@@ -5,6 +5,9 @@ import type { StorageHealth } from '../storage/database';
 
 const SYNC_FAILURE_MESSAGES: Record<DeviceSyncId, string> = {
   reminders: 'Your reminders could not be scheduled.',
+  focusAlarm: 'The alert for your focus timer could not be set.',
+  blockingPolicy: 'App blocking could not be updated.',
+  grayscale: 'Your grayscale setting could not be applied.',
 };
 
 interface FailureNotice {

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { GuideTopicId } from '../domain/guide/guideTopic';
 
 export type RouteParams = {
   Home: undefined;
@@ -12,6 +13,15 @@ export type RouteParams = {
   /** Without params it creates a habit. */
   HabitEditor: { habitId: string } | undefined;
   HabitOrder: undefined;
+  HiddenApps: undefined;
+  Tasks: { shouldFocusInput?: boolean; taskId?: string } | undefined;
+  Focus: undefined;
+  BlockList: undefined;
+  BlockedApp: { packageName: string };
+  AccessibilityDisclosure: undefined;
+  Wellbeing: undefined;
+  Guide: undefined;
+  GuideTopic: { topicId: GuideTopicId };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -15,4 +15,7 @@ export function showLaunchRequest(
   if (request.type === 'habit') {
     navigation.navigate('HabitDetail', { habitId: request.habitId });
   }
+  if (request.type === 'focus') {
+    navigation.navigate('Focus');
+  }
 }

@@ -3,12 +3,17 @@ import type { AppServices } from '../services/AppServices';
 import type { NotificationResponse } from '../services/Notifier';
 import { createDatabase } from '../storage/database';
 import { type AppStores, createAppStores, listCollectionStores } from '../stores/appStores';
+import { createBlockingPolicySync } from './blocking/syncBlockingPolicy';
+import { createFocusAlarmSync } from './focus/syncFocusAlarm';
+import { watchFocusDeadline } from './focus/watchFocusDeadline';
+import { createGrayscaleSync } from './grayscale/syncGrayscale';
 import { handleNotificationResponse } from './handleNotificationResponse';
 import { createRemindersSync } from './reminders/syncReminders';
 import type { RuntimeDependencies } from './runtimeDependencies';
 import { createSerialTask } from './serialTask';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 import { watchInstalledApps } from './watchInstalledApps';
+import { watchLaunchRequests } from './watchLaunchRequests';
 import { watchSystemTime } from './watchSystemTime';
 
 export interface AppRuntime extends RuntimeDependencies {
@@ -44,7 +49,12 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const database = createDatabase(services.keyValueStorage, services.clock);
   const stores = createAppStores(services, database);
   const dependencies: RuntimeDependencies = { services, database, stores };
-  const syncScheduler = createSyncScheduler([createRemindersSync(dependencies)]);
+  const syncScheduler = createSyncScheduler([
+    createRemindersSync(dependencies),
+    createFocusAlarmSync(dependencies),
+    createBlockingPolicySync(dependencies),
+    createGrayscaleSync(dependencies),
+  ]);
   const pendingResponses = new Set<Promise<void>>();
 
   const ready = loadHomeData(stores);
@@ -84,9 +94,8 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   services.notifier.setResponseHandler(handleResponse);
   watchSystemTime(dependencies);
   watchInstalledApps(dependencies);
-  services.systemNavigation.subscribeToHomePress(() =>
-    stores.launchRequest.submitRequest({ type: 'home' }),
-  );
+  watchFocusDeadline(dependencies);
+  watchLaunchRequests(dependencies);
   services.lifecycle.subscribe((isActive) => {
     void (isActive ? resumeTask.requestRun() : database.flush());
   });

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../services/subscription';
 import type { ReadonlyStore } from '../stores/collectionStore';
 import { createSerialTask } from './serialTask';
 
-export type DeviceSyncId = 'reminders';
+export type DeviceSyncId = 'reminders' | 'focusAlarm' | 'blockingPolicy' | 'grayscale';
 
 /** Pushes one part of the stores' state to the device. */
 export interface DeviceSync {

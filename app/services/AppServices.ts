@@ -1,6 +1,9 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DateTimePicker } from './DateTimePicker';
+import type { ForegroundWatcher } from './ForegroundWatcher';
+import type { Grayscale } from './Grayscale';
 import type { Haptics } from './Haptics';
 import type { InstalledApps } from './InstalledApps';
 import type { KeyValueStorage } from './KeyValueStorage';
@@ -8,11 +11,15 @@ import type { Localization } from './Localization';
 import type { Notifier } from './Notifier';
 import type { Permissions } from './Permissions';
 import type { SystemNavigation } from './SystemNavigation';
+import type { UsageSource } from './UsageSource';
 
 /** Everything that touches the device. An entry point passes one to `createAppRuntime`. */
 export interface AppServices {
+  clipboard: Clipboard;
   clock: Clock;
   DateTimePicker: DateTimePicker;
+  foregroundWatcher: ForegroundWatcher;
+  grayscale: Grayscale;
   haptics: Haptics;
   installedApps: InstalledApps;
   keyValueStorage: KeyValueStorage;
@@ -21,4 +28,5 @@ export interface AppServices {
   notifier: Notifier;
   permissions: Permissions;
   systemNavigation: SystemNavigation;
+  usageSource: UsageSource;
 }

@@ -1,4 +1,28 @@
 import { z } from 'zod';
+import {
+  type AppReference,
+  appReferenceSchema,
+  type HiddenApp,
+  hiddenAppSchema,
+  type RenamedApp,
+  renamedAppSchema,
+} from '../domain/apps/appPreferences';
+import { type BellDismissal, bellDismissalSchema } from '../domain/bell/bellDismissal';
+import {
+  DEFAULT_FOCUS_CONFIG,
+  type FocusConfig,
+  focusConfigSchema,
+} from '../domain/focus/focusConfig';
+import {
+  type FocusSession,
+  focusSessionSchema,
+  IDLE_FOCUS_SESSION,
+} from '../domain/focus/focusSession';
+import {
+  DEFAULT_GRAYSCALE_SCHEDULE,
+  type GrayscaleSchedule,
+  grayscaleScheduleSchema,
+} from '../domain/grayscale/grayscaleSchedule';
 import { type Habit, habitSchema } from '../domain/habits/habit';
 import { type MonthLog, monthLogSchema } from '../domain/habits/habitLog';
 import {
@@ -6,6 +30,7 @@ import {
   handledResponseSchema,
 } from '../domain/notifications/handledResponse';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain/settings/settings';
+import { type Task, taskSchema } from '../domain/tasks/task';
 import type { MonthKey } from '../domain/time/calendar';
 
 /** One stored value: its key, its schema, and what stands in when nothing usable is stored. */
@@ -33,6 +58,54 @@ export const HANDLED_RESPONSES_COLLECTION: Collection<HandledResponse[]> = {
   key: 'handledResponses',
   schema: z.array(handledResponseSchema),
   defaultData: [],
+};
+
+export const HIDDEN_APPS_COLLECTION: Collection<HiddenApp[]> = {
+  key: 'hiddenApps',
+  schema: z.array(hiddenAppSchema),
+  defaultData: [],
+};
+
+export const FAVORITE_APPS_COLLECTION: Collection<AppReference[]> = {
+  key: 'favoriteApps',
+  schema: z.array(appReferenceSchema),
+  defaultData: [],
+};
+
+export const RENAMED_APPS_COLLECTION: Collection<RenamedApp[]> = {
+  key: 'renamedApps',
+  schema: z.array(renamedAppSchema),
+  defaultData: [],
+};
+
+export const TASKS_COLLECTION: Collection<Task[]> = {
+  key: 'tasks',
+  schema: z.array(taskSchema),
+  defaultData: [],
+};
+
+export const BELL_DISMISSALS_COLLECTION: Collection<BellDismissal[]> = {
+  key: 'bellDismissals',
+  schema: z.array(bellDismissalSchema),
+  defaultData: [],
+};
+
+export const FOCUS_CONFIG_COLLECTION: Collection<FocusConfig> = {
+  key: 'focusConfig',
+  schema: focusConfigSchema,
+  defaultData: DEFAULT_FOCUS_CONFIG,
+};
+
+export const FOCUS_SESSION_COLLECTION: Collection<FocusSession> = {
+  key: 'focusSession',
+  schema: focusSessionSchema,
+  defaultData: IDLE_FOCUS_SESSION,
+};
+
+export const GRAYSCALE_SCHEDULE_COLLECTION: Collection<GrayscaleSchedule> = {
+  key: 'grayscaleSchedule',
+  schema: grayscaleScheduleSchema,
+  defaultData: DEFAULT_GRAYSCALE_SCHEDULE,
 };
 
 export function getHabitLogCollection(month: MonthKey): Collection<MonthLog> {

@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from './collectionStore';
 
 /** A request from outside the UI to show a screen: a Home press or a notification tap. */
-export type LaunchRequest = { type: 'home' } | { type: 'habit'; habitId: string };
+export type LaunchRequest =
+  { type: 'home' } | { type: 'habit'; habitId: string } | { type: 'focus' };
 
 export interface LaunchRequestState {
   /** Kept until a navigator is ready to show it. */

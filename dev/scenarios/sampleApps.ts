@@ -1,6 +1,7 @@
 import type { InstalledApp } from '../../app/domain/apps/installedApp';
 import { SETTINGS_PACKAGE_NAME } from '../../test/fakes/fakePermissions';
 import { createTestApp } from '../../test/fixtures/apps';
+import type { StoredEntry } from './storedEntry';
 
 const WORK_PROFILE = { userSerial: 10, isWorkProfile: true };
 const EDITION_NAMES = ['Lite', 'Pro', 'Go', 'Plus', 'Beta', 'Kids', 'Studio', 'Classic', 'Remote'];
@@ -28,3 +29,7 @@ export const MAX_APPS: InstalledApp[] = [
   ...['Cámara', 'Łódź', 'Телефон', 'الطقس', '地図'].map((label) => createTestApp(label)),
   createTestApp('Regional Public Transport Tickets and Live Departures'),
 ];
+
+export const SAMPLE_APP_ENTRIES: StoredEntry[] = [];
+
+export const MAX_APP_ENTRIES: StoredEntry[] = [];

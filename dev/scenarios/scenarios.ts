@@ -1,8 +1,10 @@
 import type { InstalledApp } from '../../app/domain/apps/installedApp';
 import { PERMISSION_IDS, type PermissionId } from '../../app/domain/permissions/permission';
 import { getLocalDate } from '../../app/domain/time/calendar';
-import { MAX_APPS, SAMPLE_APPS } from './sampleApps';
+import { MAX_APP_ENTRIES, MAX_APPS, SAMPLE_APP_ENTRIES, SAMPLE_APPS } from './sampleApps';
+import { SAMPLE_FOCUS_ENTRY } from './sampleFocus';
 import { createMaxHabitEntries, createSampleHabitEntries } from './sampleHabits';
+import { createMaxTaskEntries, createSampleTaskEntries } from './sampleTasks';
 import type { StoredEntry } from './storedEntry';
 
 export const SCENARIO_NAMES = ['firstLaunch', 'noUserData', 'sampleData', 'maxLimits'] as const;
@@ -25,9 +27,19 @@ export function createScenario(name: string, nowMs: number): Scenario {
     case 'noUserData':
       return createOnboardedScenario(SAMPLE_APPS, []);
     case 'sampleData':
-      return createOnboardedScenario(SAMPLE_APPS, createSampleHabitEntries(today));
+      return createOnboardedScenario(SAMPLE_APPS, [
+        ...createSampleHabitEntries(today),
+        ...createSampleTaskEntries(today),
+        ...SAMPLE_APP_ENTRIES,
+        SAMPLE_FOCUS_ENTRY,
+      ]);
     case 'maxLimits':
-      return createOnboardedScenario(MAX_APPS, createMaxHabitEntries(today));
+      return createOnboardedScenario(MAX_APPS, [
+        ...createMaxHabitEntries(today),
+        ...createMaxTaskEntries(today),
+        ...MAX_APP_ENTRIES,
+        SAMPLE_FOCUS_ENTRY,
+      ]);
     default:
       throw new RangeError(
         `scenario must be one of ${SCENARIO_NAMES.join(', ')}, received ${name}`,

@@ -3,8 +3,11 @@ import type { DeviceLocale } from '../../app/domain/common/deviceLocale';
 import type { PermissionId } from '../../app/domain/permissions/permission';
 import type { AppServices } from '../../app/services/AppServices';
 import { createFakeBroadcasts } from './fakeBroadcasts';
+import { createFakeClipboard, type FakeClipboard } from './fakeClipboard';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeDateTimePicker, type FakeDateTimePicker } from './fakeDateTimePicker';
+import { createFakeForegroundWatcher, type FakeForegroundWatcher } from './fakeForegroundWatcher';
+import { createFakeGrayscale, type FakeGrayscale } from './fakeGrayscale';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeInstalledApps, type FakeInstalledApps } from './fakeInstalledApps';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fakeKeyValueStorage';
@@ -13,6 +16,7 @@ import { createFakeLocalization, type FakeLocalization } from './fakeLocalizatio
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
 import { createFakeProcess } from './fakeProcess';
+import { createFakeUsageSource, type FakeUsageSource } from './fakeUsageSource';
 import { createFakeWindowManager, type FakeWindowManager } from './fakeWindowManager';
 
 export interface FakeDeviceOptions {
@@ -24,7 +28,10 @@ export interface FakeDeviceOptions {
 
 /** A simulated phone: every service, plus the controls that a user or Android would operate. */
 export interface FakeDevice extends AppServices {
+  clipboard: FakeClipboard;
   clock: FakeClock;
+  foregroundWatcher: FakeForegroundWatcher;
+  grayscale: FakeGrayscale;
   haptics: FakeHaptics;
   installedApps: FakeInstalledApps;
   keyValueStorage: FakeKeyValueStorage;
@@ -33,6 +40,7 @@ export interface FakeDevice extends AppServices {
   notifier: FakeNotifier;
   permissions: FakePermissions;
   systemNavigation: FakeWindowManager;
+  usageSource: FakeUsageSource;
   getOpenPickerDialog: FakeDateTimePicker['getOpenDialog'];
   /** Ends Tarn's process. Storage, alarms and notifications survive. */
   killProcess(): void;
@@ -51,19 +59,25 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
     broadcasts,
     options.grantedPermissionIds,
   );
+  const installedApps = createFakeInstalledApps(process, windowManager, options.apps);
+  const system = { broadcasts, clock, installedApps, permissions, process, windowManager };
   const dateTimePicker = createFakeDateTimePicker();
 
   return {
+    clipboard: createFakeClipboard(),
     clock,
     DateTimePicker: dateTimePicker.Component,
+    foregroundWatcher: createFakeForegroundWatcher(system),
+    grayscale: createFakeGrayscale(system),
     haptics: createFakeHaptics(),
-    installedApps: createFakeInstalledApps(process, windowManager, options.apps),
+    installedApps,
     keyValueStorage: createFakeKeyValueStorage(clock),
     lifecycle,
     localization: createFakeLocalization(options.locale),
-    notifier: createFakeNotifier({ process, broadcasts, clock, permissions, windowManager }),
+    notifier: createFakeNotifier(system),
     permissions,
     systemNavigation: windowManager,
+    usageSource: createFakeUsageSource(system),
     getOpenPickerDialog: dateTimePicker.getOpenDialog,
     killProcess: process.kill,
     reboot(offDurationMs = 0) {

@@ -1,20 +1,8 @@
 import { getLocalTime } from '../../app/domain/time/timeOfDay';
 import { NotificationRefusedError, type Notifier } from '../../app/services/Notifier';
-import type { FakeBroadcasts } from './fakeBroadcasts';
-import type { FakeClock } from './fakeClock';
 import { createFakeScheduler, type FakeTrigger } from './fakeNotifierScheduler';
 import { createFakeShade, type FakeShade } from './fakeNotifierShade';
-import type { FakePermissions } from './fakePermissions';
-import type { FakeProcess } from './fakeProcess';
-import type { FakeWindowManager } from './fakeWindowManager';
-
-export interface FakeNotifierDependencies {
-  process: FakeProcess;
-  broadcasts: FakeBroadcasts;
-  clock: FakeClock;
-  permissions: FakePermissions;
-  windowManager: FakeWindowManager;
-}
+import type { FakeSystem } from './fakeSystem';
 
 export interface FakeNotifier extends Notifier, FakeShade {
   /** Lets `durationMs` pass on the device's clock, firing due notifications. */
@@ -23,10 +11,10 @@ export interface FakeNotifier extends Notifier, FakeShade {
   setRefused(isRefused: boolean): void;
 }
 
-export function createFakeNotifier(dependencies: FakeNotifierDependencies): FakeNotifier {
-  const { clock, permissions } = dependencies;
-  const { postNotification, ...shade } = createFakeShade(dependencies);
-  const scheduler = createFakeScheduler(dependencies, postNotification);
+export function createFakeNotifier(system: FakeSystem): FakeNotifier {
+  const { clock, permissions } = system;
+  const { postNotification, ...shade } = createFakeShade(system);
+  const scheduler = createFakeScheduler(system, postNotification);
 
   function assertPermission(id: string): void {
     if (!permissions.hasPermission('notifications')) {

@@ -3,8 +3,8 @@ import { addDays, type DateKey, getLocalDate } from '../../app/domain/time/calen
 import { MS_PER_MINUTE, type TimeOfDay, toEpochMs } from '../../app/domain/time/timeOfDay';
 import type { NotificationRequest } from '../../app/services/Notifier';
 import type { Unsubscribe } from '../../app/services/subscription';
-import type { FakeNotifierDependencies } from './fakeNotifier';
 import { type DeliveryEvent, getDeliveryDate } from './fakeNotifierRule';
+import type { FakeSystem } from './fakeSystem';
 
 /** How late an alarm fires without the exact-alarm permission. Android allows up to an hour. */
 const INEXACT_ALARM_DELAY_MS = 15 * MS_PER_MINUTE;
@@ -36,7 +36,7 @@ function getNextTriggerMs(trigger: FakeTrigger, nowMs: number): number | undefin
 }
 
 export function createFakeScheduler(
-  { broadcasts, clock, permissions }: FakeNotifierDependencies,
+  { broadcasts, clock, permissions }: FakeSystem,
   postNotification: (request: NotificationRequest) => void,
 ): FakeScheduler {
   const schedulesById = new Map<string, Schedule>();

@@ -11,7 +11,7 @@ import type {
   Notifier,
   PresentedNotification,
 } from '../../app/services/Notifier';
-import type { FakeNotifierDependencies } from './fakeNotifier';
+import type { FakeSystem } from './fakeSystem';
 import { TARN_PACKAGE_NAME } from './fakeWindowManager';
 
 export interface ShadeNotification extends PresentedNotification {
@@ -44,7 +44,7 @@ export function createFakeShade({
   clock,
   permissions,
   windowManager,
-}: FakeNotifierDependencies): FakeShade & { postNotification(request: NotificationRequest): void } {
+}: FakeSystem): FakeShade & { postNotification(request: NotificationRequest): void } {
   const deliveryLog: PresentedNotification[] = [];
   const pendingResponses: NotificationResponse[] = [];
   let notifications: ShadeNotification[] = [];

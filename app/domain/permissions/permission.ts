@@ -1,4 +1,11 @@
-export const PERMISSION_IDS = ['homeRole', 'notifications', 'exactAlarms'] as const;
+export const PERMISSION_IDS = [
+  'homeRole',
+  'notifications',
+  'exactAlarms',
+  'usageAccess',
+  'accessibility',
+  'grayscale',
+] as const;
 
 export type PermissionId = (typeof PERMISSION_IDS)[number];
 
@@ -6,4 +13,7 @@ export const PERMISSION_NAMES: Record<PermissionId, string> = {
   homeRole: 'Default home app',
   notifications: 'Notifications',
   exactAlarms: 'Exact alarms',
+  usageAccess: 'Usage access',
+  accessibility: 'Accessibility',
+  grayscale: 'Grayscale',
 };

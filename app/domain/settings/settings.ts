@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** One-time suggestions. A dismissed one is not shown again. */
-const HINT_IDS = ['waterReminders'] as const;
+const HINT_IDS = ['waterReminders', 'favorites'] as const;
 
 export type HintId = (typeof HINT_IDS)[number];
 
@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
   use24h: z.boolean().nullable(),
   /** null follows the phone's locale. */
   volumeUnit: z.enum(['ml', 'flOz']).nullable(),
+  widgets: z.object({ habits: z.boolean(), tasks: z.boolean(), focus: z.boolean() }),
+  isToolbarVisible: z.boolean(),
   dismissedHintIds: z.array(z.enum(HINT_IDS)),
 });
 
@@ -19,5 +21,7 @@ export type VolumeUnit = NonNullable<Settings['volumeUnit']>;
 export const DEFAULT_SETTINGS: Settings = {
   use24h: null,
   volumeUnit: null,
+  widgets: { habits: true, tasks: true, focus: true },
+  isToolbarVisible: true,
   dismissedHintIds: [],
 };

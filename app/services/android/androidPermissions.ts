@@ -1,9 +1,12 @@
 import { launcherModule } from '../../../modules/launcher';
 import type { PermissionId } from '../../domain/permissions/permission';
 import type { Permissions } from '../Permissions';
+import { accessibilityPermission } from './androidForegroundWatcher';
+import { grayscalePermission } from './androidGrayscale';
+import { usageAccessPermission } from './androidUsageSource';
 import { exactAlarmsPermission, notificationsPermission } from './notificationPermissions';
 
-interface AndroidPermission {
+export interface AndroidPermission {
   isGranted(): Promise<boolean>;
   request(): Promise<void>;
 }
@@ -15,6 +18,9 @@ const PERMISSIONS_BY_ID: Record<PermissionId, AndroidPermission> = {
   },
   notifications: notificationsPermission,
   exactAlarms: exactAlarmsPermission,
+  usageAccess: usageAccessPermission,
+  accessibility: accessibilityPermission,
+  grayscale: grayscalePermission,
 };
 
 export const androidPermissions: Permissions = {

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../AppServices';
+import { androidClipboard } from './androidClipboard';
 import { androidClock } from './androidClock';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { androidForegroundWatcher } from './androidForegroundWatcher';
+import { androidGrayscale } from './androidGrayscale';
 import { androidHaptics } from './androidHaptics';
 import { androidInstalledApps } from './androidInstalledApps';
 import { androidLifecycle } from './androidLifecycle';
@@ -9,11 +12,15 @@ import { androidLocalization } from './androidLocalization';
 import { androidNotifier } from './androidNotifier';
 import { androidPermissions } from './androidPermissions';
 import { androidSystemNavigation } from './androidSystemNavigation';
+import { androidUsageSource } from './androidUsageSource';
 
 export function createAndroidServices(): AppServices {
   return {
+    clipboard: androidClipboard,
     clock: androidClock,
     DateTimePicker: AndroidDateTimePicker,
+    foregroundWatcher: androidForegroundWatcher,
+    grayscale: androidGrayscale,
     haptics: androidHaptics,
     installedApps: androidInstalledApps,
     keyValueStorage: AsyncStorage,
@@ -22,5 +29,6 @@ export function createAndroidServices(): AppServices {
     notifier: androidNotifier,
     permissions: androidPermissions,
     systemNavigation: androidSystemNavigation,
+    usageSource: androidUsageSource,
   };
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { InstalledApp } from '../domain/apps/installedApp';
-import type { InstalledApps } from '../services/InstalledApps';
-import type { LoadStatus, ReadonlyStore } from './collectionStore';
+import type { InstalledApp } from '../../domain/apps/installedApp';
+import type { InstalledApps } from '../../services/InstalledApps';
+import type { LoadStatus, ReadonlyStore } from '../collectionStore';
 
 export interface InstalledAppsState {
   /** The last list that was read successfully, unsorted. */

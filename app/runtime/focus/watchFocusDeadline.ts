@@ -1,0 +1,3 @@
+import type { RuntimeDependencies } from '../runtimeDependencies';
+
+export function watchFocusDeadline(dependencies: RuntimeDependencies): void {}

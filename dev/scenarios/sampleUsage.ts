@@ -1,0 +1,3 @@
+import type { FakeDevice } from '../../test/fakes/fakeDevice';
+
+export function addSampleUsage(device: FakeDevice): void {}
