@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { DeviceLocale } from '../domain/common/deviceLocale';
 import { createFormatters, type Formatters } from '../domain/common/formatters';
+import { resolveVolumeUnit } from '../domain/habits/volume';
 import type { VolumeUnit } from '../domain/settings/settings';
 import { useRuntime } from '../runtime/runtimeContext';
 import { useSettings } from './useSettings';
@@ -21,8 +22,11 @@ export function useResolvedLocale(): AppLocale {
 
   return useMemo(() => {
     const locale = { ...deviceLocale, uses24HourClock: use24h ?? deviceLocale.uses24HourClock };
-    const defaultVolumeUnit = locale.usesMetricUnits ? 'ml' : 'flOz';
-    return { ...locale, ...createFormatters(locale), volumeUnit: volumeUnit ?? defaultVolumeUnit };
+    return {
+      ...locale,
+      ...createFormatters(locale),
+      volumeUnit: resolveVolumeUnit(volumeUnit, locale),
+    };
   }, [deviceLocale, use24h, volumeUnit]);
 }
 

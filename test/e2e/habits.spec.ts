@@ -1,9 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './phone';
 
-/** In Chromium, a fling in progress consumes the next tap and overrides a programmatic scroll. */
-const FLING_DURATION_MS = 1500;
-
 test('a new user logs habits, reloads and opens an app', async ({ phone, page }) => {
   await phone.openScenario('noUserData');
   await phone.tapButton('Log Water');
@@ -22,7 +19,6 @@ test('a new user logs habits, reloads and opens an app', async ({ phone, page })
   await expect(phone.getButton('Floss, 1 / 2 times')).toBeVisible();
 
   await phone.swipeFrom({ x: 180, y: 500 }, 0, -250);
-  await page.waitForTimeout(FLING_DURATION_MS);
   await phone.tapButton('Browser');
   await expect(phone.getHeading('Browser')).toBeVisible();
 });
@@ -34,7 +30,6 @@ test('the date selector scrolls back, and returns to today', async ({ phone, pag
   const fridayCell = page.getByRole('radio', { name: /15 January/ });
   await fridayCell.tap();
   await phone.swipeFrom(fridayCell, 250, 0);
-  await page.waitForTimeout(FLING_DURATION_MS);
   await expect(todayCell).not.toBeInViewport();
 
   await phone.tapButton('Back to today');

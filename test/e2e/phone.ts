@@ -4,6 +4,8 @@ import { test as baseTest, expect, type Locator, type Page, type TestInfo } from
 const DEFAULT_NOW = '2027-01-21T14:08';
 const SAFE_AREA_INSETS = { top: 32, bottom: 16 };
 const SWIPE_STEP_COUNT = 8;
+/** In Chromium, a fling in progress consumes the next tap and overrides a programmatic scroll. */
+const FLING_DURATION_MS = 1500;
 const LONG_PRESS_MS = 900;
 const ANIMATION_SETTLE_MS = 600;
 
@@ -51,6 +53,7 @@ async function createPhone(page: Page, testInfo: TestInfo) {
         await dispatchTouch('touchMove', [{ x: x + deltaX * fraction, y: y + deltaY * fraction }]);
       }
       await dispatchTouch('touchEnd', []);
+      await page.waitForTimeout(FLING_DURATION_MS);
     },
 
     async longPressOn(target: Locator | Point) {

@@ -33,7 +33,7 @@ export const DateSelectorCell = memo(function DateSelectorCell({
 }: DateSelectorCellProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { formatDate, formatNumber } = useLocale();
+  const { formatDate, formatNumber, formatPercent } = useLocale();
   const { stores } = useRuntime();
   const today = useToday();
   const dateLabel = useFullDateLabel(date);
@@ -41,8 +41,7 @@ export const DateSelectorCell = memo(function DateSelectorCell({
   const progress = useStore(stores.habitLogs, (state) =>
     getOverallProgress(habits, state.logsByMonth, date, today),
   );
-  const progressLabel =
-    progress === null ? 'nothing due' : `${formatNumber(Math.round(progress * 100))}% done`;
+  const progressLabel = progress === null ? 'nothing due' : `${formatPercent(progress)} done`;
 
   return (
     <PressableScale

@@ -26,7 +26,7 @@ function SummaryCell({ title, caption }: { title: string; caption: string }): Re
 }
 
 export function HabitsSummaryCard({ summary }: { summary: HabitsSummary }): ReactElement {
-  const { formatNumber } = useLocale();
+  const { formatNumber, formatPercent } = useLocale();
   const { doneCount, dueCount, last7DayRate, topStreak } = summary;
   const hasRecentProgress = topStreak > 0 || (last7DayRate ?? 0) > 0;
 
@@ -48,10 +48,7 @@ export function HabitsSummaryCard({ summary }: { summary: HabitsSummary }): Reac
         />
       )}
       {last7DayRate !== null && (
-        <SummaryCell
-          title={`${formatNumber(Math.round(last7DayRate * 100))}%`}
-          caption="last 7 days"
-        />
+        <SummaryCell title={formatPercent(last7DayRate)} caption="last 7 days" />
       )}
       <SummaryCell
         title={`${formatNumber(topStreak)} ${selectPlural(topStreak, 'day')}`}

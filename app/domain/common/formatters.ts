@@ -39,6 +39,8 @@ type WeekdayStyle = 'weekdayNarrow' | 'weekdayShort' | 'weekday';
 export interface Formatters {
   /** Groups digits and keeps at most two decimals. */
   formatNumber(value: number): string;
+  /** Returns `fraction` as a whole percentage: 0.856 is "86%". */
+  formatPercent(fraction: number): string;
   formatTime(time: TimeOfDay): string;
   formatDate(date: DateKey, style: DateStyle): string;
   /** Returns Yesterday, Today or Tomorrow, and otherwise `date` in `style`. */
@@ -71,6 +73,10 @@ export function createFormatters(locale: DeviceLocale): Formatters {
     return numberFormat.format(value);
   }
 
+  function formatPercent(fraction: number): string {
+    return `${formatNumber(Math.round(fraction * 100))}%`;
+  }
+
   function formatTime(time: TimeOfDay): string {
     return locale.uses24HourClock
       ? time
@@ -101,6 +107,7 @@ export function createFormatters(locale: DeviceLocale): Formatters {
 
   return {
     formatNumber,
+    formatPercent,
     formatTime,
     formatDate,
     formatRelativeDate,

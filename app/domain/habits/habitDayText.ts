@@ -1,3 +1,4 @@
+import type { Formatters } from '../common/formatters';
 import type { VolumeUnit } from '../settings/settings';
 import type { DayChange } from './dayChange';
 import type { Habit } from './habit';
@@ -11,9 +12,8 @@ const NOTES_BY_STATUS: Partial<Record<DayStatus, string>> = {
   beforeStart: 'Not started',
 };
 
-interface AmountLocale {
+export interface AmountLocale extends Pick<Formatters, 'formatNumber' | 'formatPercent'> {
   volumeUnit: VolumeUnit;
-  formatNumber: FormatNumber;
 }
 
 /** Returns text such as "5 / 8 glasses". */

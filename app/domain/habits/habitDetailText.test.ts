@@ -1,8 +1,10 @@
+import { BRITISH_LOCALE } from '../../../test/fakes/fakeLocalization';
 import {
   createTestHabit,
   createTestLogs,
   createTestWaterHabit,
 } from '../../../test/fixtures/habits';
+import { createFormatters } from '../common/formatters';
 import { getHabitDetail } from './habitDetail';
 import { formatTodayStatus, listStatistics } from './habitDetailText';
 
@@ -14,7 +16,7 @@ function createDetail(habit, entries) {
 function listStatisticTexts(habit, entries, volumeUnit = 'ml') {
   return listStatistics(habit, createDetail(habit, entries), {
     volumeUnit,
-    formatNumber: String,
+    ...createFormatters(BRITISH_LOCALE),
   }).map(({ title, valueText, unitText }) => `${title}: ${valueText} ${unitText}`);
 }
 

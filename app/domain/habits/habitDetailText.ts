@@ -1,14 +1,10 @@
-import type { VolumeUnit } from '../settings/settings';
+import { selectPlural } from '../common/text';
 import type { Habit } from './habit';
 import type { HabitDay } from './habitDay';
+import type { AmountLocale } from './habitDayText';
 import type { HabitDetail } from './habitDetail';
 import { formatUnitCount, getUnitLabel } from './habitUnits';
 import { type FormatNumber, getVolumeParts } from './volume';
-
-interface AmountLocale {
-  volumeUnit: VolumeUnit;
-  formatNumber: FormatNumber;
-}
 
 interface Quantity {
   valueText: string;
@@ -29,13 +25,13 @@ function getAmountQuantity(habit: Habit, amount: number, locale: AmountLocale): 
 }
 
 function getDayQuantity(dayCount: number, { formatNumber }: AmountLocale): Quantity {
-  return { valueText: formatNumber(dayCount), unitText: dayCount === 1 ? 'day' : 'days' };
+  return { valueText: formatNumber(dayCount), unitText: selectPlural(dayCount, 'day') };
 }
 
-function getRateQuantity(rate: number | null, { formatNumber }: AmountLocale): Quantity {
+function getRateQuantity(rate: number | null, { formatPercent }: AmountLocale): Quantity {
   return rate === null
     ? UNAVAILABLE_QUANTITY
-    : { valueText: `${formatNumber(Math.round(rate * 100))}%`, unitText: 'on target' };
+    : { valueText: formatPercent(rate), unitText: 'on target' };
 }
 
 /** Returns a volume for water, such as "1.25 L", and otherwise a count, such as "12 pages". */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { WATER_HABIT_ID } from '../../../domain/habits/waterHabit';
 import { useHabitDeletion } from '../../../hooks/habits/editor/useHabitDeletion';
-import { useHabitPause } from '../../../hooks/habits/editor/useHabitPause';
+import { useHabitPause } from '../../../hooks/habits/useHabitPause';
 import { ListCard } from '../../common/ListCard';
 import { ListRow, type ListRowProps } from '../../common/ListRow';
 import { SectionTitle } from '../../common/SectionTitle';

@@ -10,8 +10,8 @@ import { ButtonRow } from '../../common/ButtonRow';
 import { ListCard } from '../../common/ListCard';
 import { Sheet } from '../../common/Sheet';
 import { Stepper } from '../../common/Stepper';
+import { TimeRow } from '../../common/TimeRow';
 import { ReminderPreview } from './ReminderPreview';
-import { TimeRow } from './TimeRow';
 
 interface ReminderSpreadSheetProps {
   currentTimes: TimeOfDay[];

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { getLatestRevision } from '../../../domain/habits/habitRevisions';
-import { useRuntime } from '../../../runtime/runtimeContext';
+import { getLatestRevision } from '../../domain/habits/habitRevisions';
+import { useRuntime } from '../../runtime/runtimeContext';
 
 /** Pausing applies at once and leaves the editor's draft alone. */
 export function useHabitPause(habitId: string): { isPaused: boolean; togglePause(): void } {

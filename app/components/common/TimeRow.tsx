@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import type { TimeOfDay } from '../../../domain/time/timeOfDay';
-import { useLocale } from '../../../hooks/useLocale';
-import { AppText } from '../../common/AppText';
-import { DateTimeDialog } from '../../common/DateTimeDialog';
-import { FieldRow } from '../../common/FieldRow';
+import type { TimeOfDay } from '../../domain/time/timeOfDay';
+import { useLocale } from '../../hooks/useLocale';
+import { AppText } from './AppText';
+import { DateTimeDialog } from './DateTimeDialog';
+import { FieldRow } from './FieldRow';
 
 interface TimeRowProps {
   title: string;
