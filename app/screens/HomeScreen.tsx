@@ -20,7 +20,10 @@ import { SIZES, SPACING } from '../theme/tokens';
 const DEFAULT_ROW_COUNT = 4;
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const swipeGesture = useSwipeGesture({ up: () => navigation.navigate('Drawer') });
+  const swipeGesture = useSwipeGesture({
+    up: () => navigation.navigate('Drawer'),
+    left: () => navigation.navigate('Tasks'),
+  });
   const [widgetArea, handleWidgetAreaLayout] = useMeasuredSize();
   const rowCount = widgetArea
     ? Math.floor((widgetArea.height - WIDGET_CHROME_HEIGHT) / WIDGET_ROW_HEIGHT)

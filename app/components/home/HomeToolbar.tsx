@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { BUILT_IN_SCREENS } from '../../navigation/builtInScreens';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { FloatingToolbar } from '../common/FloatingToolbar';
@@ -9,11 +10,14 @@ export function HomeToolbar(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <FloatingToolbar>
-      <IconButton
-        icon="leaf-outline"
-        accessibilityLabel="Habits"
-        onPress={() => navigation.navigate('Habits')}
-      />
+      {BUILT_IN_SCREENS.map(({ route, icon }) => (
+        <IconButton
+          key={route}
+          icon={icon}
+          accessibilityLabel={route}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
       <IconButton
         icon="search"
         accessibilityLabel="Apps"
