@@ -1,0 +1,50 @@
+import { padToTwoDigits } from '../time/calendar';
+import type { FocusConfig } from './focusConfig';
+import {
+  getCycleNumber,
+  getNextPosition,
+  getPhaseMinutes,
+  type PhasePosition,
+} from './focusPhases';
+import type { FocusPhase } from './focusSession';
+
+export const MS_PER_SECOND = 1000;
+const SECONDS_PER_MINUTE = 60;
+
+export const PHASE_NAMES: Record<FocusPhase, string> = {
+  work: 'Work',
+  break: 'Break',
+  longBreak: 'Long break',
+};
+
+/** Returns minutes and seconds, rounded up so that "0:00" shows only once the phase has ended. */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.ceil(remainingMs / MS_PER_SECOND);
+  const minutes = Math.floor(seconds / SECONDS_PER_MINUTE);
+  return `${minutes}:${padToTwoDigits(seconds % SECONDS_PER_MINUTE)}`;
+}
+
+export function formatCycle(cycleIndex: number, config: FocusConfig): string {
+  return `Round ${getCycleNumber(cycleIndex, config)} of ${config.cyclesBeforeLong}`;
+}
+
+export function formatDurations({
+  workMin,
+  breakMin,
+}: Pick<FocusConfig, 'workMin' | 'breakMin'>): string {
+  return `${workMin} min work, ${breakMin} min break`;
+}
+
+export function formatPhaseEnd(phase: FocusPhase): string {
+  return `${PHASE_NAMES[phase]} finished`;
+}
+
+export function formatNextPhase(position: PhasePosition, config: FocusConfig): string {
+  const { phase } = getNextPosition(position, config);
+  return `Next: ${getPhaseMinutes(phase, config)} min ${PHASE_NAMES[phase].toLowerCase()}`;
+}
+
+/** Returns the label of the button that starts the phase after `endedPhase`. */
+export function getConfirmLabel(endedPhase: FocusPhase): string {
+  return endedPhase === 'work' ? 'Start break' : 'Start work';
+}
