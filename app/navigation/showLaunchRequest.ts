@@ -18,4 +18,7 @@ export function showLaunchRequest(
   if (request.type === 'focus') {
     navigation.navigate('Focus');
   }
+  if (request.type === 'blockedApp') {
+    navigation.navigate('BlockedApp', { packageName: request.packageName });
+  }
 }

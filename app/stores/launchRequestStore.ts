@@ -1,9 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from './collectionStore';
 
-/** A request from outside the UI to show a screen: a Home press or a notification tap. */
+/** A request from outside the UI to show a screen: a Home press, a notification tap or a block. */
 export type LaunchRequest =
-  { type: 'home' } | { type: 'habit'; habitId: string } | { type: 'focus' };
+  | { type: 'home' }
+  | { type: 'habit'; habitId: string }
+  | { type: 'focus' }
+  | { type: 'blockedApp'; packageName: string };
 
 export interface LaunchRequestState {
   /** Kept until a navigator is ready to show it. */

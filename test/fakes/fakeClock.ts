@@ -11,6 +11,8 @@ interface ScheduledCallback {
 }
 
 export interface FakeClock extends Clock {
+  /** Stands in for `SystemClock.elapsedRealtime`: `setTime` does not change it. */
+  getElapsedMs(): number;
   /** Lets `durationMs` pass, firing due timers and alarms in order. */
   advance(durationMs: number): void;
   advanceTo(epochMs: number): void;
@@ -31,6 +33,7 @@ export function createFakeClock(
   const timeChangeListeners = process.createListenerSet<() => void>();
   const scheduledCallbacks = new Set<ScheduledCallback>();
   let nowMs = initialNowMs;
+  let elapsedOriginMs = initialNowMs;
   let hasTimeZoneChanged = false;
 
   function scheduleCallback(entry: ScheduledCallback): Unsubscribe {
@@ -67,6 +70,7 @@ export function createFakeClock(
     for (const timer of listCallbacks('timer')) {
       timer.dueAtMs += epochMs - nowMs;
     }
+    elapsedOriginMs += epochMs - nowMs;
     nowMs = epochMs;
     broadcasts.sendBroadcast('timeSet');
     timeChangeListeners.getListeners().forEach((listener) => listener());
@@ -85,6 +89,7 @@ export function createFakeClock(
 
   return {
     getNowMs: () => nowMs,
+    getElapsedMs: () => nowMs - elapsedOriginMs,
     startTimer: (callback, delayMs) =>
       scheduleCallback({ type: 'timer', dueAtMs: nowMs + delayMs, callback }),
     subscribeToTimeChange: timeChangeListeners.subscribe,

@@ -1,6 +1,17 @@
+import { appBlockerModule } from '../../../modules/app-blocker';
 import type { ForegroundWatcher } from '../ForegroundWatcher';
 import type { AndroidPermission } from './androidPermissions';
 
-export const androidForegroundWatcher: ForegroundWatcher = {};
+export const androidForegroundWatcher: ForegroundWatcher = {
+  setBlockingPolicy: (policy) =>
+    policy === null
+      ? appBlockerModule.clearPolicy()
+      : appBlockerModule.setPolicy(policy.blockedPackages, policy.blockUntilEpochMs),
+  listProtectedPackages: () => appBlockerModule.listProtectedPackages(),
+  consumeBlockRequest: () => appBlockerModule.consumeBlockRequest(),
+};
 
-export declare const accessibilityPermission: AndroidPermission;
+export const accessibilityPermission: AndroidPermission = {
+  isGranted: () => appBlockerModule.isServiceConnected(),
+  request: () => appBlockerModule.openAccessibilitySettings(),
+};

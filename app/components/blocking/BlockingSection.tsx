@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { formatAppLabels } from '../../domain/blocking/blockListText';
+import { useBlockListLabels } from '../../hooks/blocking/useBlockListLabels';
+import { usePermission } from '../../hooks/usePermission';
+import { useAppNavigation } from '../../navigation/routes';
+import { useRuntime } from '../../runtime/runtimeContext';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { SectionTitle } from '../common/SectionTitle';
+import { SwitchRow } from '../common/SwitchRow';
+import { AccessibilityNotice } from './AccessibilityNotice';
+
+/** The blocking part of Focus setup, with its title. The parent supplies the vertical gaps. */
+export function BlockingSection(): ReactElement {
+  const navigation = useAppNavigation();
+  const { focusConfig } = useRuntime().stores;
+  const isEnabled = useStore(focusConfig, (state) => state.data.blockEnabled);
+  const { isGranted } = usePermission('accessibility');
+  const labels = useBlockListLabels();
+  return (
+    <>
+      <SectionTitle title="Blocking" />
+      <ListCard>
+        <SwitchRow
+          icon="shield-checkmark-outline"
+          title="Block apps"
+          subtitle="While you work, never on breaks"
+          isOn={isEnabled && isGranted}
+          isDisabled={!isGranted}
+          onChange={(blockEnabled) => focusConfig.changeConfig({ blockEnabled })}
+        />
+        <ListRow
+          hasChevron
+          icon="apps-outline"
+          title="Block list"
+          subtitle={formatAppLabels(labels)}
+          onPress={() => navigation.navigate('BlockList')}
+        />
+      </ListCard>
+      {!isGranted && <AccessibilityNotice message="Blocking needs Tarn’s accessibility service." />}
+    </>
+  );
+}
