@@ -1,11 +1,103 @@
-import type { Task } from '../domain/tasks/task';
+import { createId } from '../domain/common/id';
+import { type Task, type TaskDraft, taskSchema } from '../domain/tasks/task';
+import { type DeletedTask, listDeletedTasks, restoreTasks } from '../domain/tasks/taskDeletion';
+import { getExceededLimitMessage } from '../domain/tasks/taskLimits';
+import { toTimestamp } from '../domain/time/calendar';
 import type { Clock } from '../services/Clock';
 import { TASKS_COLLECTION } from '../storage/collections';
 import type { Database } from '../storage/database';
 import { type CollectionStore, createCollectionStore } from './collectionStore';
 
-export type TasksStore = CollectionStore<Task[]>;
+const UNDO_TIMEOUT_MS = 5000;
+
+/** The result of an action that changed nothing. `message` is written for the user. */
+interface TaskRefusal {
+  isApplied: false;
+  message: string;
+}
+
+export type TaskResult<Details = unknown> = ({ isApplied: true } & Details) | TaskRefusal;
+
+const STORAGE_REFUSAL: TaskRefusal = {
+  isApplied: false,
+  message: 'Tarn couldn’t read your tasks, so nothing was changed.',
+};
+
+export interface TasksStore extends CollectionStore<Task[]> {
+  addTask(draft: TaskDraft): TaskResult<{ taskId: string }>;
+  editTask(taskId: string, draft: TaskDraft): TaskResult;
+  setTaskDone(taskId: string, isDone: boolean): void;
+  /** Stores the deletion at once. Returns how many tasks `undoDeletions` would now restore. */
+  deleteTasks(predicate: (task: Task) => boolean): number;
+  /** Restores the latest series of deletions that were each under 5 s apart. */
+  undoDeletions(): TaskResult;
+}
 
 export function createTasksStore(database: Database, clock: Clock): TasksStore {
-  return createCollectionStore(database, TASKS_COLLECTION);
+  const store = createCollectionStore(database, TASKS_COLLECTION);
+  let deletedTasks: DeletedTask[] = [];
+  let lastDeletionMs = 0;
+
+  function getTasks(): Task[] {
+    return store.getState().data;
+  }
+
+  function applyChanges(taskId: string, changes: Partial<Task>): Task[] {
+    return getTasks().map((task) => (task.id === taskId ? { ...task, ...changes } : task));
+  }
+
+  /** `limitHint` follows the message of an exceeded limit. */
+  function saveWithinLimits(tasks: Task[], limitHint: string): TaskResult {
+    const limitMessage = getExceededLimitMessage(tasks);
+    if (limitMessage !== null) {
+      return { isApplied: false, message: `${limitMessage} ${limitHint}` };
+    }
+    return store.update(() => tasks) ? { isApplied: true } : STORAGE_REFUSAL;
+  }
+
+  function saveDraft(draft: TaskDraft, buildTasks: (validDraft: TaskDraft) => Task[]): TaskResult {
+    const title = taskSchema.shape.title.safeParse(draft.title);
+    if (!title.success) {
+      const message = title.error.issues.map((issue) => issue.message).join(' ');
+      return { isApplied: false, message };
+    }
+    const tasks = buildTasks({ title: title.data, dueDate: draft.dueDate });
+    return saveWithinLimits(tasks, 'Delete some to make room.');
+  }
+
+  function addTask(draft: TaskDraft): TaskResult<{ taskId: string }> {
+    const taskId = createId();
+    const createdAt = toTimestamp(clock.getNowMs());
+    const result = saveDraft(draft, (validDraft) => [
+      ...getTasks(),
+      { id: taskId, ...validDraft, done: false, createdAt, doneAt: null },
+    ]);
+    return result.isApplied ? { ...result, taskId } : result;
+  }
+
+  function editTask(taskId: string, draft: TaskDraft): TaskResult {
+    return saveDraft(draft, (validDraft) => applyChanges(taskId, validDraft));
+  }
+
+  function setTaskDone(taskId: string, isDone: boolean): void {
+    const doneAt = isDone ? toTimestamp(clock.getNowMs()) : null;
+    store.update(() => applyChanges(taskId, { done: isDone, doneAt }));
+  }
+
+  function deleteTasks(predicate: (task: Task) => boolean): number {
+    const nowMs = clock.getNowMs();
+    const isSameSeries = Math.abs(nowMs - lastDeletionMs) < UNDO_TIMEOUT_MS;
+    deletedTasks = listDeletedTasks(getTasks(), predicate).concat(isSameSeries ? deletedTasks : []);
+    lastDeletionMs = nowMs;
+    store.update((tasks) => tasks.filter((task) => !predicate(task)));
+    return deletedTasks.length;
+  }
+
+  function undoDeletions(): TaskResult {
+    const tasks = restoreTasks(getTasks(), deletedTasks);
+    deletedTasks = [];
+    return saveWithinLimits(tasks, 'Nothing was restored.');
+  }
+
+  return { ...store, addTask, editTask, setTaskDone, deleteTasks, undoDeletions };
 }

@@ -15,3 +15,6 @@ export const taskSchema = z.object({
 });
 
 export type Task = z.infer<typeof taskSchema>;
+
+/** The fields that the user enters. */
+export type TaskDraft = Pick<Task, 'title' | 'dueDate'>;

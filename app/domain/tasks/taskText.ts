@@ -1,0 +1,30 @@
+import type { Formatters } from '../common/formatters';
+import { type DateKey, DAYS_PER_WEEK, toDayIndex } from '../time/calendar';
+import type { Task } from './task';
+
+/** Returns text such as "Today", "Saturday" within a week, "Mar 5", or the date with its year. */
+export function formatDueDate(dueDate: DateKey, today: DateKey, formatters: Formatters): string {
+  const dayOffset = toDayIndex(dueDate) - toDayIndex(today);
+  if (dayOffset >= 0 && dayOffset < DAYS_PER_WEEK) {
+    return formatters.formatRelativeDate(dueDate, today, 'weekday');
+  }
+  const isSameYear = dueDate.slice(0, 4) === today.slice(0, 4);
+  return formatters.formatRelativeDate(
+    dueDate,
+    today,
+    isSameYear ? 'monthDayShort' : 'monthDayYear',
+  );
+}
+
+/** Like `formatDueDate`, and marks a past date in words, since the screen may be in grayscale. */
+export function describeDueDate(dueDate: DateKey, today: DateKey, formatters: Formatters): string {
+  const dateText = formatDueDate(dueDate, today, formatters);
+  return dueDate < today ? `Overdue · ${dateText}` : dateText;
+}
+
+/** Returns what a screen reader announces for `task`. */
+export function describeTask(task: Task, today: DateKey, formatters: Formatters): string {
+  return task.done || task.dueDate === null
+    ? task.title
+    : `${task.title}, ${describeDueDate(task.dueDate, today, formatters)}`;
+}
