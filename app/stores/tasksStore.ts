@@ -1,5 +1,6 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../domain/common/id';
-import { type Task, type TaskDraft, taskSchema } from '../domain/tasks/task';
+import { EMPTY_TASK_DRAFT, type Task, type TaskDraft, taskSchema } from '../domain/tasks/task';
 import { type DeletedTask, listDeletedTasks, restoreTasks } from '../domain/tasks/taskDeletion';
 import { getExceededLimitMessage } from '../domain/tasks/taskLimits';
 import { toTimestamp } from '../domain/time/calendar';
@@ -24,6 +25,8 @@ const STORAGE_REFUSAL: TaskRefusal = {
 };
 
 export interface TasksStore extends CollectionStore<Task[]> {
+  /** The add field's unsaved input, in memory only, so that leaving the screen keeps it. */
+  newTaskDraft: StoreApi<TaskDraft>;
   addTask(draft: TaskDraft): TaskResult<{ taskId: string }>;
   editTask(taskId: string, draft: TaskDraft): TaskResult;
   setTaskDone(taskId: string, isDone: boolean): void;
@@ -35,6 +38,7 @@ export interface TasksStore extends CollectionStore<Task[]> {
 
 export function createTasksStore(database: Database, clock: Clock): TasksStore {
   const store = createCollectionStore(database, TASKS_COLLECTION);
+  const newTaskDraft = createStore(() => EMPTY_TASK_DRAFT);
   let deletedTasks: DeletedTask[] = [];
   let lastDeletionMs = 0;
 
@@ -99,5 +103,5 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
     return saveWithinLimits(tasks, 'Nothing was restored.');
   }
 
-  return { ...store, addTask, editTask, setTaskDone, deleteTasks, undoDeletions };
+  return { ...store, newTaskDraft, addTask, editTask, setTaskDone, deleteTasks, undoDeletions };
 }

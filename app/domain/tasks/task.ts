@@ -18,3 +18,5 @@ export type Task = z.infer<typeof taskSchema>;
 
 /** The fields that the user enters. */
 export type TaskDraft = Pick<Task, 'title' | 'dueDate'>;
+
+export const EMPTY_TASK_DRAFT: TaskDraft = { title: '', dueDate: null };

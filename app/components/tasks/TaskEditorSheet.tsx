@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Task } from '../../domain/tasks/task';
+import { useTaskEditor } from '../../hooks/tasks/useTaskEditor';
+import { SPACING } from '../../theme/tokens';
+import { ButtonRow } from '../common/ButtonRow';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { SectionTitle } from '../common/SectionTitle';
+import { Sheet } from '../common/Sheet';
+import { TextButton } from '../common/TextButton';
+import { TextField } from '../common/TextField';
+import { DueDatePicker } from './DueDatePicker';
+
+interface TaskEditorSheetProps {
+  task: Task;
+  onClose(): void;
+}
+
+export function TaskEditorSheet({ task, onClose }: TaskEditorSheetProps): ReactElement {
+  const editor = useTaskEditor(task, onClose);
+  const { draft, changeDraft, submitDraft } = editor;
+
+  if (editor.isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        isDestructive
+        title="Discard changes?"
+        message="Your changes to this task haven’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={editor.cancelDiscard}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title="Edit task"
+      action={
+        <TextButton
+          label="Delete"
+          accessibilityLabel="Delete task"
+          colorRole="error"
+          onPress={editor.deleteTask}
+        />
+      }
+      onClose={editor.requestClose}
+    >
+      <TextField
+        multiline
+        accessibilityLabel="Title"
+        placeholder="Title"
+        returnKeyType="done"
+        submitBehavior="submit"
+        value={draft.title}
+        error={editor.error}
+        onChangeText={(title) => changeDraft({ title })}
+        onSubmitEditing={submitDraft}
+      />
+      <SectionTitle title="Due date" />
+      <DueDatePicker dueDate={draft.dueDate} onChange={(dueDate) => changeDraft({ dueDate })} />
+      <View style={styles.buttons}>
+        <ButtonRow
+          secondary={{ label: 'Cancel', onPress: editor.requestClose }}
+          primary={{ label: 'Save', onPress: submitDraft }}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: SPACING.md },
+});

@@ -1,0 +1,91 @@
+import { expect, type Page } from '@playwright/test';
+import { test } from './phone';
+
+const BELL_LABEL = /needs? attention$/;
+
+function getTask(page: Page, title: string) {
+  return page.getByRole('checkbox', { name: title });
+}
+
+test('the swipe that opens Tasks from a widget row changes no task', async ({ phone, page }) => {
+  await phone.openScenario('sampleData');
+
+  await phone.swipeFrom(getTask(page, 'Pay the electricity bill'), -140, 0);
+
+  await expect(phone.getText('5 open')).toBeVisible();
+});
+
+test('the bell panel is accessible', async ({ phone }) => {
+  await phone.openScenario('sampleData');
+
+  await phone.tapButton(BELL_LABEL);
+
+  expect(await phone.listAccessibilityViolations()).toEqual([]);
+});
+
+test('a diagonal drag scrolls the list and deletes nothing', async ({ phone, page }) => {
+  await phone.openScenario('maxLimits');
+  await phone.tapButton('Tasks');
+  await phone.getText('1,430 open').waitFor();
+
+  await phone.swipeFrom({ x: 330, y: 760 }, -220, -400);
+
+  await expect(getTask(page, 'Write to the housing association')).not.toBeInViewport();
+  await expect(phone.getText('1,430 open')).toBeVisible();
+});
+
+test.describe('Tasks', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.openScenario('sampleData');
+    await phone.tapButton('Tasks');
+    await phone.getText('5 open').waitFor();
+  });
+
+  test('is accessible', async ({ phone }) => {
+    expect(await phone.listAccessibilityViolations()).toEqual([]);
+  });
+
+  test('a left swipe deletes the row', async ({ phone, page }) => {
+    await phone.swipeFrom(getTask(page, 'Oil the bike chain'), -180, 0);
+
+    await expect(getTask(page, 'Oil the bike chain')).toHaveCount(0);
+    await expect(phone.getText('4 open')).toBeVisible();
+  });
+
+  test('a short left swipe neither deletes nor completes the row', async ({ phone, page }) => {
+    await phone.swipeFrom(getTask(page, 'Oil the bike chain'), -64, 0);
+
+    await expect(getTask(page, 'Oil the bike chain')).not.toBeChecked();
+  });
+
+  test('a right swipe on a row returns Home and changes no task', async ({ phone, page }) => {
+    await phone.swipeFrom(getTask(page, 'Pay the electricity bill'), 160, 0);
+
+    await expect(phone.getHeading('Tasks')).toBeHidden();
+    await expect(getTask(page, 'Pay the electricity bill')).not.toBeChecked();
+  });
+
+  test('a right swipe below the rows returns Home', async ({ phone }) => {
+    await phone.swipeFrom({ x: 100, y: 800 }, 200, 0);
+
+    await expect(phone.getButton(BELL_LABEL)).toBeVisible();
+  });
+
+  test('a long press opens the editor', async ({ phone, page }) => {
+    await phone.longPressOn(getTask(page, 'Oil the bike chain'));
+
+    await expect(phone.getField('Title')).toHaveValue('Oil the bike chain');
+  });
+
+  test('Enter keeps the focus and scrolls to each new task', async ({ phone, page }) => {
+    await phone.getField('New task').tap();
+
+    for (let index = 1; index <= 12; index += 1) {
+      await page.keyboard.insertText(`Errand ${index}`);
+      await page.keyboard.press('Enter');
+    }
+
+    await expect(getTask(page, 'Errand 12')).toBeInViewport();
+    await expect(phone.getField('New task')).toBeFocused();
+  });
+});
