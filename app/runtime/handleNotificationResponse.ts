@@ -1,5 +1,8 @@
+import { getPhaseKey } from '../domain/focus/focusPhases';
+import { isSessionActive } from '../domain/focus/focusSession';
 import { MS_PER_MINUTE } from '../domain/time/timeOfDay';
 import type { NotificationResponse, Notifier, PresentedNotification } from '../services/Notifier';
+import type { AppStores } from '../stores/appStores';
 import { prepareReminderAction } from './reminders/prepareReminderAction';
 import type { RuntimeDependencies } from './runtimeDependencies';
 
@@ -14,15 +17,34 @@ async function dismissDelivery(notifier: Notifier, delivery: PresentedNotificati
   }
 }
 
+/** Needs no record of handled responses: a repeated one no longer matches the current phase. */
+function handleFocusResponse(
+  { focusSession, launchRequest }: AppStores,
+  { notification: { payload }, actionId }: NotificationResponse,
+): void {
+  if (payload.kind !== 'focusAlert' || actionId === null) {
+    launchRequest.submitRequest({ type: 'focus' });
+    return;
+  }
+  const session = focusSession.getState().data;
+  if (isSessionActive(session) && getPhaseKey(session) === payload.phaseKey) {
+    focusSession.confirmNextPhase();
+  }
+}
+
 /**
- * Opens the subject of a tapped notification, or applies its button once. It dismisses the
- * notification only once the effect is stored, so that the user can tap again after a failure.
+ * Opens the subject of a tapped notification, or applies its button once. It dismisses a reminder
+ * only once the effect is stored, so that the user can tap again after a failure.
  */
 export async function handleNotificationResponse(
   { services, database, stores }: RuntimeDependencies,
   { notification, actionId }: NotificationResponse,
 ): Promise<void> {
   const { payload, deliveredAtMs } = notification;
+  if (payload.kind !== 'habitReminder') {
+    handleFocusResponse(stores, { notification, actionId });
+    return;
+  }
   if (actionId === null) {
     stores.launchRequest.submitRequest({ type: 'habit', habitId: payload.habitId });
     return;

@@ -33,7 +33,8 @@ export interface Notifier {
   /**
    * Schedules `payload` for `fireAtMs`, replacing any schedule with the same `id`. With `daily`,
    * only the local time of `fireAtMs` counts, and it follows the device's time zone. The alarm is
-   * inexact without the exact-alarm permission. Rejects with `NotificationRefusedError` without the
+   * inexact without the exact-alarm permission. With `none`, a time that a shutdown or a clock
+   * change skips is delivered right afterward. Rejects with `NotificationRefusedError` without the
    * notifications permission.
    */
   schedule(

@@ -89,7 +89,12 @@ export function createFakeScheduler(
   }
 
   function rescheduleAll(): void {
-    [...schedulesById.values()].forEach(({ request, trigger }) => addSchedule(request, trigger));
+    for (const { request, trigger } of [...schedulesById.values()]) {
+      if (getNextTriggerMs(trigger, clock.getNowMs()) === undefined) {
+        postNotification(request);
+      }
+      addSchedule(request, trigger);
+    }
   }
 
   /** Android broadcasts a grant, and silently deletes the alarms on a revocation. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatAppCount } from '../../domain/blocking/blockListText';
 import type { ActiveSession } from '../../domain/focus/focusSession';
 import {
   formatCycle,
@@ -6,6 +7,7 @@ import {
   formatPhaseEnd,
   PHASE_NAMES,
 } from '../../domain/focus/focusText';
+import { useBlockedPackages } from '../../hooks/blocking/useBlockedPackages';
 import { useCountdown } from '../../hooks/focus/useCountdown';
 import { useFocusConfig } from '../../hooks/focus/useFocusState';
 import { useTheme } from '../../theme/theme';
@@ -18,6 +20,7 @@ const RING_PROPS = { size: 44, strokeWidth: 4 };
 export function FocusWidgetCountdown({ session }: { session: ActiveSession }): ReactElement {
   const { accent } = useTheme().colors;
   const config = useFocusConfig();
+  const blockedCount = useBlockedPackages().size;
   const { text, remainingFraction } = useCountdown();
 
   if (session.state === 'awaitingConfirm') {
@@ -36,10 +39,12 @@ export function FocusWidgetCountdown({ session }: { session: ActiveSession }): R
 
   const status = session.state === 'paused' ? 'Paused' : PHASE_NAMES[session.phase];
   const cycleText = formatCycle(session.cycleIndex, config);
+  const subtitle =
+    blockedCount > 0 ? `${cycleText} · ${formatAppCount(blockedCount)} blocked` : cycleText;
   return (
     <>
       <ProgressRing {...RING_PROPS} fraction={remainingFraction} color={accent} />
-      <FocusWidgetText title={`${status} · ${text} left`} subtitle={cycleText} />
+      <FocusWidgetText title={`${status} · ${text} left`} subtitle={subtitle} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { ProgressRing } from '../common/ProgressRing';
 
 /** Proportions of the dial's diameter. */
-const STROKE_RATIO = 0.034;
+export const DIAL_STROKE_RATIO = 0.034;
 const FONT_SIZE_RATIO = 0.235;
 /** Proportions of the font size. */
 const DIGIT_WIDTH_RATIO = 0.58;
@@ -49,7 +49,12 @@ export function TimerDial({
   }
 
   return (
-    <ProgressRing fraction={fraction} size={size} strokeWidth={size * STROKE_RATIO} color={color}>
+    <ProgressRing
+      fraction={fraction}
+      size={size}
+      strokeWidth={size * DIAL_STROKE_RATIO}
+      color={color}
+    >
       {title !== undefined && (
         <AppText {...CAPTION_PROPS} aria-live="polite" variant="bodyStrong" colorRole={colorRole}>
           {title}

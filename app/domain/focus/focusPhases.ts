@@ -1,5 +1,6 @@
+import { getLocalTime, type TimeOfDay } from '../time/timeOfDay';
 import type { FocusConfig } from './focusConfig';
-import type { ActiveSession, FocusPhase } from './focusSession';
+import type { ActiveSession, FocusPhase, SessionInState } from './focusSession';
 
 export type PhasePosition = Pick<ActiveSession, 'phase' | 'cycleIndex'>;
 
@@ -26,4 +27,8 @@ export function getNextPosition(
 /** Identifies one phase of one session. */
 export function getPhaseKey({ id, cycleIndex, phase }: ActiveSession): string {
   return `${id}:${cycleIndex}:${phase}`;
+}
+
+export function getPhaseEndTime(session: SessionInState<'running' | 'awaitingConfirm'>): TimeOfDay {
+  return getLocalTime(Date.parse(session.phaseEndsAt));
 }

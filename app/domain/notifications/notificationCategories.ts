@@ -1,5 +1,13 @@
-export const NOTIFICATION_ACTION_IDS = ['logUnit', 'completeDay'] as const;
-export const NOTIFICATION_CATEGORY_IDS = ['singleUnitHabit', 'multiUnitHabit', 'water'] as const;
+import { getConfirmLabel } from '../focus/focusText';
+
+export const NOTIFICATION_ACTION_IDS = ['logUnit', 'completeDay', 'confirmPhase'] as const;
+export const NOTIFICATION_CATEGORY_IDS = [
+  'singleUnitHabit',
+  'multiUnitHabit',
+  'water',
+  'workEnd',
+  'breakEnd',
+] as const;
 
 export type NotificationActionId = (typeof NOTIFICATION_ACTION_IDS)[number];
 export type NotificationCategoryId = (typeof NOTIFICATION_CATEGORY_IDS)[number];
@@ -20,4 +28,6 @@ export const ACTIONS_BY_CATEGORY: Record<NotificationCategoryId, NotificationAct
     { id: 'logUnit', label: 'Log a glass' },
     { id: 'completeDay', label: 'Complete' },
   ],
+  workEnd: [{ id: 'confirmPhase', label: getConfirmLabel('work') }],
+  breakEnd: [{ id: 'confirmPhase', label: getConfirmLabel('break') }],
 };

@@ -17,7 +17,19 @@ const habitReminderPayloadSchema = contentSchema.extend({
   time: timeOfDaySchema,
 });
 
-export const notificationPayloadSchema = z.discriminatedUnion('kind', [habitReminderPayloadSchema]);
+const focusProgressPayloadSchema = contentSchema.extend({ kind: z.literal('focusProgress') });
+
+const focusAlertPayloadSchema = contentSchema.extend({
+  kind: z.literal('focusAlert'),
+  /** Identifies the phase that ended, so that the button cannot confirm any other. */
+  phaseKey: z.string(),
+});
+
+export const notificationPayloadSchema = z.discriminatedUnion('kind', [
+  habitReminderPayloadSchema,
+  focusProgressPayloadSchema,
+  focusAlertPayloadSchema,
+]);
 
 export type HabitReminderPayload = z.infer<typeof habitReminderPayloadSchema>;
 export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
@@ -36,6 +48,18 @@ export const OPTIONS_BY_KIND: Record<NotificationPayload['kind'], NotificationKi
   habitReminder: {
     channelName: 'Habit reminders',
     channelDescription: 'Reminders at the times you set for each habit.',
+    isSilent: false,
+    isOngoing: false,
+  },
+  focusProgress: {
+    channelName: 'Running focus timer',
+    channelDescription: 'Shows when the current work or break ends.',
+    isSilent: true,
+    isOngoing: true,
+  },
+  focusAlert: {
+    channelName: 'Focus alerts',
+    channelDescription: 'Tells you that work or a break has finished.',
     isSilent: false,
     isOngoing: false,
   },
