@@ -1,13 +1,14 @@
 import { useStore } from 'zustand';
 import type { PermissionId } from '../domain/permissions/permission';
 import { useRuntime } from '../runtime/runtimeContext';
+import type { SystemSettingsScreen } from '../services/Permissions';
 
 interface PermissionControl {
   isGranted: boolean;
   requestPermission(): Promise<void>;
 }
 
-export const SETTINGS_UNAVAILABLE_MESSAGE =
+const SETTINGS_UNAVAILABLE_MESSAGE =
   'That page could not be opened. Look for it in your phone’s Settings.';
 
 /** The status is read again whenever Tarn resumes. */
@@ -25,4 +26,16 @@ export function usePermission(permissionId: PermissionId): PermissionControl {
   }
 
   return { isGranted, requestPermission };
+}
+
+/** Returns a function that opens a system settings screen, or says that the phone lacks it. */
+export function useOpenSystemSettings(): (screen: SystemSettingsScreen) => Promise<void> {
+  const { services, stores } = useRuntime();
+  return async (screen) => {
+    try {
+      await services.permissions.openSystemSettings(screen);
+    } catch {
+      stores.snackbar.showMessage({ text: SETTINGS_UNAVAILABLE_MESSAGE });
+    }
+  };
 }

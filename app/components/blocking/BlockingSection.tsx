@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { formatAppLabels } from '../../domain/blocking/blockListText';
-import { useBlockListLabels } from '../../hooks/blocking/useBlockListLabels';
+import { formatAppNames } from '../../domain/blocking/blockListText';
+import { useBlockList } from '../../hooks/blocking/useBlockList';
+import { useFocusConfig } from '../../hooks/focus/useFocusState';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/runtimeContext';
@@ -15,9 +15,9 @@ import { AccessibilityNotice } from './AccessibilityNotice';
 export function BlockingSection(): ReactElement {
   const navigation = useAppNavigation();
   const { focusConfig } = useRuntime().stores;
-  const isEnabled = useStore(focusConfig, (state) => state.data.blockEnabled);
+  const isEnabled = useFocusConfig().blockEnabled;
   const { isGranted } = usePermission('accessibility');
-  const labels = useBlockListLabels();
+  const { selectedNames } = useBlockList();
   return (
     <>
       <SectionTitle title="Blocking" />
@@ -34,7 +34,7 @@ export function BlockingSection(): ReactElement {
           hasChevron
           icon="apps-outline"
           title="Block list"
-          subtitle={formatAppLabels(labels)}
+          subtitle={formatAppNames(selectedNames)}
           onPress={() => navigation.navigate('BlockList')}
         />
       </ListCard>

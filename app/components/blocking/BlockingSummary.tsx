@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { formatAppCount, formatAppLabels } from '../../domain/blocking/blockListText';
+import { formatAppCount, formatAppNames } from '../../domain/blocking/blockListText';
 import { useBlockedPackages } from '../../hooks/blocking/useBlockedPackages';
-import { useBlockListLabels } from '../../hooks/blocking/useBlockListLabels';
+import { useBlockList } from '../../hooks/blocking/useBlockList';
+import { useFocusConfig } from '../../hooks/focus/useFocusState';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/routes';
-import { useRuntime } from '../../runtime/runtimeContext';
 import { ListCard } from '../common/ListCard';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { AccessibilityNotice } from './AccessibilityNotice';
 
-function describeBlocking(labels: string[], isBlocking: boolean): ListRowProps {
-  const appCount = formatAppCount(labels.length);
-  const subtitle = formatAppLabels(labels);
-  if (labels.length === 0) {
+function describeBlocking(selectedNames: string[], isBlocking: boolean): ListRowProps {
+  const appCount = formatAppCount(selectedNames.length);
+  const subtitle = formatAppNames(selectedNames);
+  if (selectedNames.length === 0) {
     return { icon: 'shield-outline', title: 'No apps blocked', subtitle };
   }
   if (isBlocking) {
@@ -29,9 +28,9 @@ function describeBlocking(labels: string[], isBlocking: boolean): ListRowProps {
 /** What a started session blocks at this moment. Renders nothing while blocking is switched off. */
 export function BlockingSummary(): ReactElement | null {
   const navigation = useAppNavigation();
-  const isEnabled = useStore(useRuntime().stores.focusConfig, (state) => state.data.blockEnabled);
+  const isEnabled = useFocusConfig().blockEnabled;
   const { isGranted } = usePermission('accessibility');
-  const labels = useBlockListLabels();
+  const { selectedNames } = useBlockList();
   const isBlocking = useBlockedPackages().size > 0;
   if (!isEnabled) {
     return null;
@@ -42,7 +41,7 @@ export function BlockingSummary(): ReactElement | null {
   return (
     <ListCard>
       <ListRow
-        {...describeBlocking(labels, isBlocking)}
+        {...describeBlocking(selectedNames, isBlocking)}
         hasChevron
         onPress={() => navigation.navigate('BlockList')}
       />

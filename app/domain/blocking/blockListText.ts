@@ -7,13 +7,13 @@ export function formatAppCount(appCount: number): string {
 }
 
 /** Returns "Clips, News and Social", or "Clips, News and 4 more" for a longer list. */
-export function formatAppLabels(labels: string[]): string {
-  if (labels.length > MAX_LISTED_ITEM_COUNT) {
-    const listedLabels = labels.slice(0, MAX_LISTED_ITEM_COUNT - 1);
-    return `${listedLabels.join(', ')} and ${labels.length - listedLabels.length} more`;
+export function formatAppNames(names: string[]): string {
+  if (names.length > MAX_LISTED_ITEM_COUNT) {
+    const listedNames = names.slice(0, MAX_LISTED_ITEM_COUNT - 1);
+    return `${listedNames.join(', ')} and ${names.length - listedNames.length} more`;
   }
-  if (labels.length > 1) {
-    return `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)}`;
+  if (names.length > 1) {
+    return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
   }
-  return labels[0] ?? 'Choose the apps that distract you';
+  return names[0] ?? 'Choose the apps that distract you';
 }

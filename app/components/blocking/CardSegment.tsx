@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
+
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's part of a list card, for a virtualized list whose rows have no common parent. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+  return (
+    <Card style={[styles.segment, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {children}
+      {!isLast && <Divider />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { paddingVertical: 0 },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});
