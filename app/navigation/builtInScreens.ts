@@ -5,3 +5,5 @@ export const BUILT_IN_SCREENS = [
   { route: 'Focus', icon: 'timer-outline' },
   { route: 'Wellbeing', icon: 'stats-chart-outline' },
 ] as const;
+
+export type BuiltInScreen = (typeof BUILT_IN_SCREENS)[number];

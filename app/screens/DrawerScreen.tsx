@@ -1,34 +1,39 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '../components/common/ListRow';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { AppSheet } from '../components/apps/AppSheet';
+import { DrawerList } from '../components/apps/DrawerList';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
-import { getAppKey } from '../domain/apps/installedApp';
+import { useAppSheetTarget } from '../hooks/apps/useAppSheetTarget';
+import { useCloseDrawerGesture } from '../hooks/apps/useCloseDrawerGesture';
 import { useDrawer } from '../hooks/apps/useDrawer';
-import { useLaunchApp } from '../hooks/apps/useLaunchApp';
 import { SIZES, SPACING } from '../theme/tokens';
 
 export function DrawerScreen(): ReactElement {
-  const { query, setQuery, apps } = useDrawer();
-  const launchApp = useLaunchApp();
+  const drawer = useDrawer();
+  const closeGesture = useCloseDrawerGesture();
+  const { sheetApp, openSheet, closeSheet } = useAppSheetTarget();
   return (
     <Screen>
-      <View style={styles.search}>
-        <SearchField autoFocus label="Search apps" query={query} onChangeQuery={setQuery} />
-      </View>
-      <FlashList
-        data={apps}
-        keyExtractor={getAppKey}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        renderItem={({ item: app }) => <ListRow title={app.label} onPress={() => launchApp(app)} />}
-      />
+      <GestureDetector gesture={closeGesture}>
+        <View collapsable={false} style={styles.search}>
+          <SearchField
+            autoFocus
+            label="Search apps"
+            query={drawer.query}
+            submitBehavior="submit"
+            onChangeQuery={drawer.setQuery}
+            onSubmitEditing={drawer.openFirstResult}
+          />
+        </View>
+      </GestureDetector>
+      <DrawerList drawer={drawer} onOpenSheet={openSheet} />
+      {sheetApp && <AppSheet app={sheetApp} favorites={drawer.favorites} onClose={closeSheet} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SIZES.gutter, paddingVertical: SPACING.md },
-  list: { paddingHorizontal: SPACING.xxl },
 });

@@ -1,10 +1,14 @@
+import { createAppReference } from '../../app/domain/apps/appReferences';
 import type { InstalledApp } from '../../app/domain/apps/installedApp';
+import { FAVORITE_APPS_COLLECTION } from '../../app/storage/collections';
 import { SETTINGS_PACKAGE_NAME } from '../../test/fakes/fakePermissions';
 import { createTestApp } from '../../test/fixtures/apps';
-import type { StoredEntry } from './storedEntry';
+import { createStoredEntry, type StoredEntry } from './storedEntry';
 
 const WORK_PROFILE = { userSerial: 10, isWorkProfile: true };
 const EDITION_NAMES = ['Lite', 'Pro', 'Go', 'Plus', 'Beta', 'Kids', 'Studio', 'Classic', 'Remote'];
+const LONG_LABEL = 'Regional Public Transport Tickets and Live Departures';
+const FAVORITE_LABELS = ['Phone', 'Messages', 'Camera', 'Maps'];
 
 const APP_LABELS = [
   ...['Authenticator', 'Bank', 'Books', 'Browser', 'Calculator', 'Calendar', 'Camera', 'Clips'],
@@ -27,9 +31,16 @@ export const MAX_APPS: InstalledApp[] = [
     EDITION_NAMES.map((edition) => createTestApp(`${label} ${edition}`)),
   ),
   ...['Cámara', 'Łódź', 'Телефон', 'الطقس', '地図'].map((label) => createTestApp(label)),
-  createTestApp('Regional Public Transport Tickets and Live Departures'),
+  createTestApp(LONG_LABEL),
 ];
 
-export const SAMPLE_APP_ENTRIES: StoredEntry[] = [];
+function createFavoritesEntry(labels: string[]): StoredEntry {
+  const references = labels.map((label) => createAppReference(createTestApp(label)));
+  return createStoredEntry(FAVORITE_APPS_COLLECTION, references);
+}
 
-export const MAX_APP_ENTRIES: StoredEntry[] = [];
+export const SAMPLE_APP_ENTRIES: StoredEntry[] = [createFavoritesEntry(FAVORITE_LABELS)];
+
+export const MAX_APP_ENTRIES: StoredEntry[] = [
+  createFavoritesEntry([...FAVORITE_LABELS, LONG_LABEL, 'Clips']),
+];

@@ -5,7 +5,10 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface SearchFieldProps extends Pick<TextFieldProps, 'ref' | 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<
+  TextFieldProps,
+  'ref' | 'autoFocus' | 'submitBehavior' | 'onSubmitEditing'
+> {
   label: string;
   query: string;
   onChangeQuery(query: string): void;

@@ -8,8 +8,12 @@ import { AppText } from './AppText';
 import { SlideInView } from './SlideInView';
 import { TextButton } from './TextButton';
 
+const LINE_HEIGHT = 24;
+
 /** The bottom padding that keeps a screen's controls clear of a one-line snackbar. */
 export const SNACKBAR_CLEARANCE = SIZES.touchTarget + SPACING.sm;
+/** The same for a snackbar of three lines, the most that it shows. */
+export const MAX_SNACKBAR_CLEARANCE = SNACKBAR_CLEARANCE + 2 * LINE_HEIGHT;
 
 /** Shows the snackbar store's message, unless a host that mounted later covers this one. */
 export function SnackbarHost(): ReactElement {

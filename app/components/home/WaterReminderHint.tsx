@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 6,
+    bottom: -SPACING.xs,
     flexDirection: 'row',
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,

@@ -1,4 +1,5 @@
-import type { AppReference, HiddenApp, RenamedApp } from './appPreferences';
+import type { HiddenApp, RenamedApp } from './appPreferences';
+import { findReferencedApp } from './appReferences';
 import { createSearchTerms, type Searchable } from './appSearch';
 import type { InstalledApp } from './installedApp';
 
@@ -14,20 +15,6 @@ interface AppListInput {
   hiddenApps: HiddenApp[];
   renamedApps: RenamedApp[];
   languageTag: string;
-}
-
-/**
- * Returns the app that a stored `reference` identifies. An app that switches its icon changes its
- * activity name, so another activity of the same package and profile stands in for a missing one.
- */
-export function findReferencedApp<App extends InstalledApp>(
-  apps: App[],
-  reference: AppReference,
-): App | undefined {
-  const candidates = apps.filter(
-    (app) => app.packageName === reference.packageName && app.userSerial === reference.userSerial,
-  );
-  return candidates.find((app) => app.activityName === reference.activityName) ?? candidates[0];
 }
 
 /** Returns every installed app, sorted by display name in the collation of `languageTag`. */

@@ -1,4 +1,3 @@
-import type { AppReference, HiddenApp, RenamedApp } from '../../domain/apps/appPreferences';
 import type { AppServices } from '../../services/AppServices';
 import {
   FAVORITE_APPS_COLLECTION,
@@ -6,21 +5,24 @@ import {
   RENAMED_APPS_COLLECTION,
 } from '../../storage/collections';
 import type { Database } from '../../storage/database';
-import { type CollectionStore, createCollectionStore } from '../collectionStore';
-import { createInstalledAppsStore, type InstalledAppsStore } from './installedAppsStore';
+import { createCollectionStore } from '../collectionStore';
+import {
+  type AppPreferenceActions,
+  type AppPreferenceStores,
+  createAppPreferenceActions,
+} from './appPreferenceActions';
+import { createInstalledAppsStore } from './installedAppsStore';
 
-export interface AppListStores {
-  installedApps: InstalledAppsStore;
-  hiddenApps: CollectionStore<HiddenApp[]>;
-  favoriteApps: CollectionStore<AppReference[]>;
-  renamedApps: CollectionStore<RenamedApp[]>;
+export interface AppListStores extends AppPreferenceStores {
+  appActions: AppPreferenceActions;
 }
 
 export function createAppListStores(database: Database, services: AppServices): AppListStores {
-  return {
+  const stores = {
     installedApps: createInstalledAppsStore(services.installedApps),
     hiddenApps: createCollectionStore(database, HIDDEN_APPS_COLLECTION),
     favoriteApps: createCollectionStore(database, FAVORITE_APPS_COLLECTION),
     renamedApps: createCollectionStore(database, RENAMED_APPS_COLLECTION),
   };
+  return { ...stores, appActions: createAppPreferenceActions(stores, services.clock) };
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useSettings } from '../../hooks/useSettings';
+import { SIZES, SPACING } from '../../theme/tokens';
+import { BellButton } from '../bell/BellButton';
+import { HomeBody } from './HomeBody';
+import { HomeClock } from './HomeClock';
+import { WaterReminderHint } from './WaterReminderHint';
+
+/** Below this height the clock and the gaps shrink in favor of widget rows. */
+const MIN_REGULAR_HEIGHT = 700;
+
+/** Everything on Home between the wallpaper and the toolbar. It fills its parent and never scrolls. */
+export function HomeContent(): ReactElement {
+  const isToolbarVisible = useSettings((settings) => settings.isToolbarVisible);
+  const [size, handleLayout] = useMeasuredSize();
+  const isCompact = size !== null && size.height < MIN_REGULAR_HEIGHT;
+
+  return (
+    <View onLayout={handleLayout} style={[styles.content, isToolbarVisible && styles.aboveToolbar]}>
+      <View style={[styles.header, !isCompact && styles.regularHeader]}>
+        <View style={styles.clock}>
+          <HomeClock isCompact={isCompact} />
+        </View>
+        <BellButton />
+        <WaterReminderHint />
+      </View>
+      <HomeBody isCompact={isCompact} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.md },
+  aboveToolbar: { paddingBottom: SPACING.md + SIZES.toolbar },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: SPACING.sm },
+  regularHeader: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  clock: { flex: 1, paddingLeft: SPACING.sm },
+});
