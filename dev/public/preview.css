@@ -60,6 +60,15 @@ body > div :is(input, textarea) {
   background: Canvas;
 }
 
+/* Covers the app, its sheets and other apps. The control panel lies outside the body's box. */
+.grayscale-filter {
+  position: fixed;
+  inset: 0;
+  z-index: 10001;
+  backdrop-filter: grayscale(1);
+  pointer-events: none;
+}
+
 .button-row {
   display: flex;
   flex-wrap: wrap;
@@ -101,6 +110,7 @@ body > div :is(input, textarea) {
 
   #root,
   .foreground-app,
+  .grayscale-filter,
   [aria-modal] {
     overflow: clip;
     border-radius: 28px;

@@ -4,6 +4,7 @@ import { MS_PER_MINUTE } from '../../app/domain/time/timeOfDay';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { PreviewSession } from '../previewSession';
 import { SCENARIO_NAMES } from '../scenarios/scenarios';
+import { AndroidVersionSelect } from './AndroidVersionSelect';
 import { AppControls } from './AppControls';
 import { NotificationShade } from './NotificationShade';
 import { PermissionCheckbox } from './PermissionCheckbox';
@@ -34,6 +35,7 @@ export function ControlPanel({ session }: { session: PreviewSession }): ReactEle
         <button onClick={device.systemNavigation.pressHome}>Press Home</button>
         <button onClick={() => pressBack(device)}>Press Back</button>
         <button onClick={session.restartProcess}>Restart the process</button>
+        <AndroidVersionSelect session={session} />
       </div>
       <h2>Scenario (replaces the data)</h2>
       <div className="button-row">

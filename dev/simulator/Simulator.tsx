@@ -20,6 +20,7 @@ export function Simulator({ session }: { session: PreviewSession }): ReactElemen
     <div onClick={forceRender} onChange={forceRender}>
       <ForegroundApp device={session.device} />
       {pickerDialog && <PickerDialog {...pickerDialog} />}
+      {session.device.grayscale.display.isGray() && <div className="grayscale-filter" />}
       <ControlPanel session={session} />
     </div>
   );

@@ -1,0 +1,44 @@
+import type { Formatters } from '../common/formatters';
+import { DAYS_PER_WEEK, getLocalDate, toDayIndex } from '../time/calendar';
+import { getLocalTime } from '../time/timeOfDay';
+import { getGrayscalePolicy, isGrayscaleExpected, listUpcomingBoundaries } from './grayscalePolicy';
+import type { GrayscaleSchedule, WeeklyWindow } from './grayscaleSchedule';
+
+export function describeWeeklyWindow(
+  { start, end, days }: WeeklyWindow,
+  { formatTime, formatWeekdays }: Formatters,
+): string {
+  return `${formatTime(start)} to ${formatTime(end)}, ${formatWeekdays(days)}`;
+}
+
+function describeUpcomingTime(epochMs: number, nowMs: number, formatters: Formatters): string {
+  const date = getLocalDate(epochMs);
+  const time = formatters.formatTime(getLocalTime(epochMs));
+  const dayOffset = toDayIndex(date) - toDayIndex(getLocalDate(nowMs));
+  if (dayOffset === 0) {
+    return `today at ${time}`;
+  }
+  if (dayOffset === 1) {
+    return `tomorrow at ${time}`;
+  }
+  const weekday = formatters.formatDate(date, 'weekday');
+  return dayOffset < DAYS_PER_WEEK ? `${weekday} at ${time}` : `next ${weekday} at ${time}`;
+}
+
+/** Says when the screen, whose actual state is `isOn`, next changes. */
+export function describeNextChange(
+  schedule: GrayscaleSchedule,
+  isOn: boolean,
+  nowMs: number,
+  formatters: Formatters,
+): string {
+  const policy = getGrayscalePolicy(schedule);
+  const changeMs = listUpcomingBoundaries(policy, nowMs).find(
+    (boundaryMs) => isGrayscaleExpected(policy, boundaryMs) !== isOn,
+  );
+  if (changeMs === undefined) {
+    return isOn ? 'On until you turn it off' : 'Off';
+  }
+  const changeTime = describeUpcomingTime(changeMs, nowMs, formatters);
+  return isOn ? `On until ${changeTime}` : `Turns on ${changeTime}`;
+}
