@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GuideBlock } from '../../domain/guide/guideContent';
+import { GUIDE_TOPICS, type GuideTopicId } from '../../domain/guide/guideTopic';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Divider } from '../common/Divider';
+import { IconBadge } from '../common/IconBadge';
+import { CommandBlock } from './CommandBlock';
+import { GuideList } from './GuideList';
+import { GuideParagraph } from './GuideParagraph';
+import { ICONS_BY_TOPIC_ID } from './topicIcons';
+
+function ArticleBlock({ block }: { block: GuideBlock }): ReactElement {
+  switch (block.kind) {
+    case 'paragraph':
+      return <GuideParagraph text={block.text} />;
+    case 'subheading':
+      return (
+        <AppText role="heading" variant="section" style={styles.subheading}>
+          {block.text}
+        </AppText>
+      );
+    case 'command':
+      return <CommandBlock command={block.text} />;
+    case 'steps':
+    case 'bullets':
+      return <GuideList items={block.items} isNumbered={block.kind === 'steps'} />;
+  }
+}
+
+export function GuideArticle({ topicId }: { topicId: GuideTopicId }): ReactElement {
+  const { colors } = useTheme();
+  const { title, summary, blocks } = GUIDE_TOPICS[topicId];
+  return (
+    <View style={styles.article}>
+      <IconBadge icon={ICONS_BY_TOPIC_ID[topicId]} color={colors.accent} />
+      <View style={styles.titleGroup}>
+        <AppText role="heading" variant="figure">
+          {title}
+        </AppText>
+        <AppText variant="large" colorRole="secondaryText">
+          {summary}
+        </AppText>
+      </View>
+      <Divider />
+      {blocks.map((block, index) => (
+        <ArticleBlock key={index} block={block} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  article: { gap: SPACING.lg, padding: SPACING.xs, paddingTop: SPACING.md },
+  titleGroup: { gap: SPACING.xs, marginBottom: SPACING.xs },
+  subheading: { marginTop: SPACING.lg, marginBottom: -SPACING.xs },
+});
