@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { renderFocusScreen } from '../../test/support/blockingScreens';
+import { pressButton, runAndSettle } from '../../test/support/renderApp';
+import { createTestDevice } from '../../test/support/testDevice';
+
+async function openDisclosure() {
+  const device = createTestDevice();
+  device.permissions.setGranted('accessibility', false);
+  await renderFocusScreen(device);
+  await pressButton('Turn on the accessibility service');
+  return device;
+}
+
+describe('AccessibilityDisclosureScreen', () => {
+  it('opens the system settings on Agree', async () => {
+    const device = await openDisclosure();
+
+    await pressButton('Agree');
+
+    expect(device.permissions.getOpenSettingsPage()).toBe('accessibility');
+  });
+
+  it.each(['No thanks', 'Back'])('leaves blocking disabled on %s', async (label) => {
+    const device = await openDisclosure();
+
+    await pressButton(label);
+
+    expect(device.permissions.getOpenSettingsPage()).toBeNull();
+    expect(screen.getByRole('switch', { name: 'Block apps' })).toBeDisabled();
+  });
+
+  it('goes back once the service is on', async () => {
+    const device = await openDisclosure();
+    await pressButton('Agree');
+    device.permissions.setGranted('accessibility', true);
+
+    await runAndSettle(device.systemNavigation.pressBack);
+
+    expect(screen.getByRole('switch', { name: 'Block apps' })).toBeEnabled();
+  });
+
+  it('explains restricted settings after a failed attempt', async () => {
+    const device = await openDisclosure();
+    await pressButton('Agree');
+
+    await runAndSettle(device.systemNavigation.pressBack);
+
+    expect(screen.getByText(/Allow restricted settings/)).toBeOnTheScreen();
+  });
+
+  it('opens App info from that explanation', async () => {
+    const device = await openDisclosure();
+    await pressButton('Agree');
+    await runAndSettle(device.systemNavigation.pressBack);
+
+    await pressButton('Open App info');
+
+    expect(device.permissions.getOpenSettingsPage()).toBe('appInfo');
+  });
+});
