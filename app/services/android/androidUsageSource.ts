@@ -1,6 +1,11 @@
-import type { UsageSource } from '../UsageSource';
+import { usageStatsModule } from '../../../modules/usage-stats';
+import { createUsageSource } from '../createUsageSource';
+import { androidClock } from './androidClock';
 import type { AndroidPermission } from './androidPermissions';
 
-export const androidUsageSource: UsageSource = {};
+export const androidUsageSource = createUsageSource(usageStatsModule, androidClock);
 
-export declare const usageAccessPermission: AndroidPermission;
+export const usageAccessPermission: AndroidPermission = {
+  isGranted: () => usageStatsModule.hasAccess(),
+  request: () => usageStatsModule.openAccessSettings(),
+};
