@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { applyAlpha } from '../../theme/colorUtilities';
 import { useTheme } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -12,15 +13,59 @@ const AXIS_LABEL_WIDTH = 96;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.7;
 const MUTED_OPACITY = 0.36;
+const HIGHLIGHT_ALPHA = 0.06;
 const MAX_FONT_SCALE = 1.2;
+
+export const BAR_CHART_HEIGHT = PLOT_HEIGHT + SPACING.xs + AXIS_LABEL_HEIGHT;
 
 export interface ChartBar {
   key: string;
-  /** null means no data, and draws no bar; 0 draws a baseline mark. */
+  /** null means no data: it draws no bar and cannot be pressed. 0 draws a baseline mark. */
   value: number | null;
   label?: string;
+  /** A short text that stands where the bar would. */
+  placeholder?: string;
   accessibilityLabel: string;
   isMuted?: boolean;
+  isSelected?: boolean;
+}
+
+/** The touch target and the texts of one bar. */
+function BarColumn({ bar, onPress }: { bar: ChartBar; onPress?(): void }): ReactElement {
+  const { colors } = useTheme();
+  const highlightStyle = { backgroundColor: applyAlpha(colors.text, HIGHLIGHT_ALPHA) };
+  return (
+    <Pressable
+      role={onPress ? 'button' : 'img'}
+      aria-label={bar.isSelected ? `${bar.accessibilityLabel}, selected` : bar.accessibilityLabel}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.column,
+        onPress && (pressed || bar.isSelected) && highlightStyle,
+      ]}
+    >
+      {bar.placeholder !== undefined && (
+        <AppText
+          isCentered
+          allowFontScaling={false}
+          variant="caption"
+          colorRole="secondaryText"
+          style={styles.placeholder}
+        >
+          {bar.placeholder}
+        </AppText>
+      )}
+      <AppText
+        isCentered
+        variant="captionStrong"
+        colorRole={bar.isSelected ? 'text' : 'secondaryText'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.axisLabel}
+      >
+        {bar.label}
+      </AppText>
+    </Pressable>
+  );
 }
 
 interface BarChartProps {
@@ -74,23 +119,11 @@ export function BarChart({ bars, color, referenceLine, onPressBar }: BarChartPro
           )}
         </Svg>
         {bars.map((bar, index) => (
-          <Pressable
+          <BarColumn
             key={bar.key}
-            role={onPressBar ? 'button' : 'img'}
-            aria-label={bar.accessibilityLabel}
-            onPress={onPressBar && (() => onPressBar(index))}
-            style={styles.column}
-          >
-            <AppText
-              isCentered
-              variant="captionStrong"
-              colorRole="secondaryText"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.axisLabel}
-            >
-              {bar.label}
-            </AppText>
-          </Pressable>
+            bar={bar}
+            onPress={onPressBar && bar.value !== null ? () => onPressBar(index) : undefined}
+          />
         ))}
       </View>
       {referenceLine && (
@@ -109,8 +142,9 @@ export function BarChart({ bars, color, referenceLine, onPressBar }: BarChartPro
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
-  plot: { flex: 1, height: PLOT_HEIGHT + SPACING.xs + AXIS_LABEL_HEIGHT, flexDirection: 'row' },
+  plot: { flex: 1, height: BAR_CHART_HEIGHT, flexDirection: 'row' },
   drawing: { position: 'absolute' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: RADII.bar },
+  placeholder: { width: SPACING.xxl, marginBottom: SPACING.sm },
   axisLabel: { width: AXIS_LABEL_WIDTH, pointerEvents: 'none' },
 });

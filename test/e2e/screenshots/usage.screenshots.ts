@@ -1,0 +1,57 @@
+import { test } from '../phone';
+
+function selectTab(page, name: string) {
+  return page.getByRole('tab', { name }).tap();
+}
+
+test('screen time periods', async ({ phone, page }) => {
+  await phone.openScenario('sampleData');
+  await phone.tapButton('Wellbeing');
+  await phone.saveScreenshot('usage-day');
+  await selectTab(page, 'Week');
+  await phone.saveScreenshot('usage-week');
+  await phone.tapButton(/^Saturday/);
+  await phone.saveScreenshot('usage-week-selected');
+  await selectTab(page, 'Month');
+  await phone.saveScreenshot('usage-month');
+});
+
+test('screen time states', async ({ phone, page }) => {
+  await phone.openScenario('maxLimits');
+  await phone.tapButton('Wellbeing');
+  await selectTab(page, 'Month');
+  await phone.tapButton(/^Show all/);
+  await phone
+    .getText(/^Regional Public/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('usage-max-limits');
+
+  await page.evaluate(() => window.tarnPreview.device.usageSource.delayNextQuery(60_000));
+  await selectTab(page, 'Day');
+  await phone.saveScreenshot('usage-loading');
+
+  await page.evaluate(() =>
+    window.tarnPreview.device.usageSource.setHistory((nowMs) => ({
+      events: [74, 72, 49, 48].map((hoursAgo, index) => ({
+        eventType: 1 + (index % 2),
+        packageName: 'com.example.clips',
+        timestampMs: nowMs - hoursAgo * 3_600_000,
+      })),
+    })),
+  );
+  await selectTab(page, 'Week');
+  await phone.saveScreenshot('usage-week-partial');
+  await selectTab(page, 'Day');
+  await phone.saveScreenshot('usage-empty');
+
+  await page.evaluate(() => window.tarnPreview.device.usageSource.failNextQuery());
+  await selectTab(page, 'Week');
+  await phone.saveScreenshot('usage-failed');
+
+  await phone.setPermission('usageAccess', false);
+  await phone.saveScreenshot('usage-denied');
+  await phone.tapButton('Grant usage access');
+  await page.evaluate(() => window.tarnPreview.device.systemNavigation.pressBack());
+  await phone.saveScreenshot('usage-restricted');
+});

@@ -1,0 +1,26 @@
+import { expect } from '@playwright/test';
+import { test } from './phone';
+
+test('Wellbeing has no accessibility violations with a bar selected', async ({ phone, page }) => {
+  await phone.openScenario('sampleData');
+  await phone.tapButton('Wellbeing');
+  await page.getByRole('tab', { name: 'Week' }).tap();
+
+  await phone.tapButton(/^Yesterday, /);
+
+  await expect(phone.getButton('Show whole week')).toBeVisible();
+  expect(await phone.listAccessibilityViolations()).toEqual([]);
+});
+
+test('the grayscale card stays in position when screen time loads', async ({ phone, page }) => {
+  await phone.openScenario('sampleData');
+  await page.evaluate(() => window.tarnPreview.device.usageSource.delayNextQuery(4000));
+  await phone.tapButton('Wellbeing');
+  await page.getByRole('progressbar', { name: 'Loading screen time' }).waitFor();
+  const loadingBox = await phone.getText('Grayscale').boundingBox();
+
+  await phone.getButton(/^Show all/).waitFor();
+
+  const loadedBox = await phone.getText('Grayscale').boundingBox();
+  expect(loadedBox.y).toBe(loadingBox.y);
+});
