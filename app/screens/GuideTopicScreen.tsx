@@ -13,7 +13,7 @@ export function GuideTopicScreen({ route }: ScreenProps<'GuideTopic'>): ReactEle
   return (
     <Screen
       header={<Header title="Guide" />}
-      footer={<Footer primary={openFeature} secondary={openList} />}
+      footer={<Footer isForm primary={openFeature} secondary={openList} />}
     >
       <ScreenScrollView showsVerticalScrollIndicator>
         <GuideArticle topicId={topicId} />

@@ -39,7 +39,7 @@ export function GrayscaleCard(): ReactElement {
             icon="key-outline"
             colorRole="accent"
             title="Set up grayscale"
-            subtitle="The screen stays in color until you give Tarn permission."
+            subtitle="Tarn needs your permission first"
             onPress={() => setOpenSheet('setup')}
           />
         )}

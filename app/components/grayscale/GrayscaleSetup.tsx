@@ -7,7 +7,6 @@ import { usePermission } from '../../hooks/usePermission';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { SectionTitle } from '../common/SectionTitle';
 import { CommandBlock } from '../guide/CommandBlock';
@@ -30,30 +29,25 @@ export function GrayscaleSetup(): ReactElement {
   return (
     <View style={styles.stack}>
       {isZenRuleSupported && (
-        <Card style={styles.stack}>
-          <SectionTitle isInCard title="On this phone" />
+        <>
+          <SectionTitle title="On this phone" />
           <AppText colorRole="secondaryText">
             Allow Tarn under Do Not Disturb access, also called Modes access. Nothing is silenced.
           </AppText>
-          <Button label="Open settings" onPress={requestPermission} />
-        </Card>
+          <Button label="Open settings" onPress={requestPermission} style={styles.grantButton} />
+        </>
       )}
-      <Card style={styles.stack}>
-        <SectionTitle
-          isInCard
-          title={isZenRuleSupported ? 'Or with a computer' : 'With a computer'}
-        />
-        <AppText colorRole="secondaryText">
-          {!isZenRuleSupported && 'Before Android 15, this is the only way. '}
-          Turn on USB debugging, connect your phone to a computer that has adb, and run this
-          command.
-        </AppText>
-        <CommandBlock command={GRANT_COMMAND} />
-      </Card>
+      <SectionTitle title={isZenRuleSupported ? 'Or with a computer' : 'With a computer'} />
+      <AppText colorRole="secondaryText">
+        {!isZenRuleSupported && 'Before Android 15, this is the only way. '}
+        Turn on USB debugging, connect your phone to a computer that has adb, and run this command.
+      </AppText>
+      <CommandBlock command={GRANT_COMMAND} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
+  grantButton: { marginBottom: SPACING.sm },
 });

@@ -53,7 +53,7 @@ export function GuideArticle({ topicId }: { topicId: GuideTopicId }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  article: { gap: SPACING.lg, padding: SPACING.xs, paddingTop: SPACING.md },
+  article: { gap: SPACING.lg, paddingTop: SPACING.md },
   titleGroup: { gap: SPACING.xs, marginBottom: SPACING.xs },
   subheading: { marginTop: SPACING.lg, marginBottom: -SPACING.xs },
 });

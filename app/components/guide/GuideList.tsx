@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getTintColor } from '../../theme/colorUtilities';
 import { createThemedStyles } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -20,9 +21,7 @@ export function GuideList({ items, isNumbered }: GuideListProps): ReactElement {
         <View accessible key={item} role="listitem" style={styles.item}>
           <View style={[styles.marker, isNumbered && styles.numberMarker]}>
             {isNumbered ? (
-              <AppText variant="smallStrong" colorRole="onPrimary">
-                {index + 1}
-              </AppText>
+              <AppText variant="smallStrong">{index + 1}</AppText>
             ) : (
               <View style={styles.bullet} />
             )}
@@ -48,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   numberMarker: {
     minWidth: MARKER_SIZE,
     borderRadius: RADII.full,
-    backgroundColor: colors.primary,
+    backgroundColor: getTintColor(colors.accent),
   },
   bullet: { width: 6, height: 6, borderRadius: RADII.full, backgroundColor: colors.accent },
   text: { flex: 1 },
