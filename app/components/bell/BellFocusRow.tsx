@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import type { FocusBellItem } from '../../domain/bell/bellItems';
+import { formatPhaseEnd, getConfirmLabel } from '../../domain/focus/focusText';
 import { getLocalTime } from '../../domain/time/timeOfDay';
 import { useLocale } from '../../hooks/useLocale';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/runtimeContext';
+import { useTheme } from '../../theme/theme';
 import { type BellItemRowProps, BellRow } from './BellRow';
 
 export function BellFocusRow({ item, onClose }: BellItemRowProps<FocusBellItem>): ReactElement {
@@ -11,6 +13,7 @@ export function BellFocusRow({ item, onClose }: BellItemRowProps<FocusBellItem>)
   const navigation = useAppNavigation();
   const { focusSession } = useRuntime().stores;
   const { formatTime } = useLocale();
+  const { accent } = useTheme().colors;
 
   function openFocus(): void {
     onClose();
@@ -25,11 +28,12 @@ export function BellFocusRow({ item, onClose }: BellItemRowProps<FocusBellItem>)
   return (
     <BellRow
       icon="timer-outline"
-      title={phase === 'work' ? 'Work finished' : 'Break finished'}
+      color={accent}
+      title={formatPhaseEnd(phase)}
       subtitle={`Ended at ${formatTime(getLocalTime(Date.parse(phaseEndsAt)))}`}
       action={{
         icon: 'play',
-        label: phase === 'work' ? 'Start break' : 'Start work',
+        label: getConfirmLabel(phase),
         onPress: startNextPhase,
       }}
       onOpen={openFocus}

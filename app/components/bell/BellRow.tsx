@@ -32,6 +32,7 @@ export function BellRow({
   action,
   onOpen,
 }: BellRowProps): ReactElement {
+  const pendingVariant = color === undefined ? 'outlined' : 'tinted';
   return (
     <View style={styles.row}>
       <PressableScale aria-label={`${title}, ${subtitle}`} onPress={onOpen} style={styles.body}>
@@ -48,7 +49,7 @@ export function BellRow({
       <IconButton
         icon={isResolved ? 'checkmark' : action.icon}
         accessibilityLabel={action.label}
-        variant={isResolved ? 'filled' : 'tinted'}
+        variant={isResolved ? 'filled' : pendingVariant}
         color={color}
         onPress={action.onPress}
       />

@@ -11,7 +11,7 @@ import { IconButton } from '../common/IconButton';
 import { TextField } from '../common/TextField';
 import { DueDatePicker } from './DueDatePicker';
 
-const ADD_BUTTON_SIZE = 36;
+const ADD_BUTTON_SIZE = 32;
 
 interface AddTaskFieldProps {
   shouldFocus?: boolean;
@@ -81,5 +81,10 @@ export function AddTaskField({ shouldFocus, onAdded }: AddTaskFieldProps): React
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.md },
   // The button and the text line up with the check circles and titles below.
-  frame: { minHeight: SIZES.row, gap: 6, paddingLeft: 10, paddingRight: SPACING.sm },
+  frame: {
+    minHeight: SIZES.row,
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+  },
 });

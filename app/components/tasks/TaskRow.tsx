@@ -62,6 +62,7 @@ export const TaskRow = memo(function TaskRow({
           <Icon name="trash-outline" color={getForegroundColor(colors.error)} />
         </Animated.View>
         <Animated.View style={[styles.content, swipe.contentStyle]}>
+          {!isFirst && <Divider />}
           <PressableScale
             role="checkbox"
             aria-checked={task.done}
@@ -80,7 +81,6 @@ export const TaskRow = memo(function TaskRow({
               )}
             </View>
           </PressableScale>
-          {!isLast && <Divider />}
         </Animated.View>
       </View>
     </GestureDetector>

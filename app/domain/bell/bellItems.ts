@@ -1,4 +1,4 @@
-import type { FocusSession } from '../focus/focusSession';
+import type { FocusSession, SessionInState } from '../focus/focusSession';
 import type { Habit } from '../habits/habit';
 import { getHabitDay, isDayUnfinished } from '../habits/habitDay';
 import type { LogsByMonth } from '../habits/habitLog';
@@ -14,7 +14,7 @@ export interface BellItem {
 }
 
 export interface FocusBellItem extends BellItem {
-  session: Extract<FocusSession, { state: 'awaitingConfirm' }>;
+  session: SessionInState<'awaitingConfirm'>;
 }
 
 export interface HabitBellItem extends BellItem {

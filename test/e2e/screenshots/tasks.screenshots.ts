@@ -1,10 +1,13 @@
 import { test } from '../phone';
 
 const BELL_LABEL = /needs? attention$/;
+const WORK_DURATION_MS = 25 * 60_000;
 
 test('tasks and bell with sample data', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.saveScreenshot('tasks-widget');
+  await phone.tapButton('Start focus');
+  await phone.advanceClock(WORK_DURATION_MS);
   await phone.tapButton(BELL_LABEL);
   await phone.tapButton('Complete Book train tickets');
   await phone.saveScreenshot('bell');
