@@ -57,4 +57,14 @@ describe('AccessibilityDisclosureScreen', () => {
 
     expect(device.permissions.getOpenSettingsPage()).toBe('appInfo');
   });
+
+  it('offers to turn off a service that was turned on elsewhere', async () => {
+    const device = await openDisclosure();
+    await runAndSettle(() => device.permissions.request('accessibility'));
+    device.permissions.setGranted('accessibility', true);
+
+    await runAndSettle(device.systemNavigation.pressBack);
+
+    expect(screen.getByRole('button', { name: 'Turn off in Settings' })).toBeOnTheScreen();
+  });
 });

@@ -3,7 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BlockListEmptyState } from '../components/blocking/BlockListEmptyState';
 import { BlockListRow } from '../components/blocking/BlockListRow';
-import { CardSegment } from '../components/blocking/CardSegment';
+import { CardSegment } from '../components/common/CardSegment';
 import { Header } from '../components/common/Header';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';

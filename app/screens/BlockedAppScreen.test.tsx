@@ -53,7 +53,7 @@ describe('BlockedAppScreen', () => {
 
     await runAndSettle(() => device.clock.advanceTo(PHASE_END_MS));
 
-    expect(screen.getByRole('heading', { name: 'Clips is available again' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Clips is available' })).toBeOnTheScreen();
     expect(screen.getByText('You finished this round of work.')).toBeOnTheScreen();
   });
 

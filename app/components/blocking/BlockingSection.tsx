@@ -25,7 +25,7 @@ export function BlockingSection(): ReactElement {
         <SwitchRow
           icon="shield-checkmark-outline"
           title="Block apps"
-          subtitle="While you work, never on breaks"
+          subtitle="Only while you work"
           isOn={isEnabled && isGranted}
           isDisabled={!isGranted}
           onChange={(blockEnabled) => focusConfig.changeConfig({ blockEnabled })}

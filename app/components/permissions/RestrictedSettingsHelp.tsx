@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { SectionTitle } from '../common/SectionTitle';
-import { NumberedSteps } from './NumberedSteps';
+import { GuideList } from '../guide/GuideList';
 
 const STEPS = [
   'Open Tarn’s App info.',
@@ -25,7 +25,7 @@ export function RestrictedSettingsHelp(): ReactElement {
           Android asks for one more step when an app was not installed from a store.
         </AppText>
       </View>
-      <NumberedSteps steps={STEPS} />
+      <GuideList isNumbered items={STEPS} />
       <Button
         variant="secondary"
         icon="open-outline"

@@ -29,5 +29,5 @@ export function useBlockedApp(packageName: string): BlockedApp {
     session.state === 'awaitingConfirm'
       ? 'You finished this round of work.'
       : 'Tarn is no longer blocking it.';
-  return { app, isBlocked, title: `${name} is available again`, message };
+  return { app, isBlocked, title: `${name} is available`, message };
 }

@@ -41,3 +41,24 @@ test('accessibility disclosure', async ({ phone, page }) => {
   await leaveSystemSettings(page);
   await phone.saveScreenshot('disclosure-failed');
 });
+
+test('longest app name', async ({ phone, page }) => {
+  await phone.openScenario('maxLimits');
+  await page.evaluate(() => {
+    const { stores } = window.tarnPreview.process.getState().runtime;
+    stores.focusConfig.changeConfig({ blockEnabled: true });
+    stores.focusSession.startSession();
+    stores.launchRequest.submitRequest({ type: 'focus' });
+  });
+  await phone.tapButton(/apps? blocked/);
+  await phone.getField('Search apps').fill('re');
+  await page.getByRole('checkbox', { name: /^Regional/ }).tap();
+  await phone.saveScreenshot('block-list-max');
+  await page.evaluate(() => {
+    const { installedApps } = window.tarnPreview.device;
+    return installedApps.launch(
+      installedApps.getApps().find((app) => app.label.startsWith('Regional')),
+    );
+  });
+  await phone.saveScreenshot('blocked-app-max');
+});

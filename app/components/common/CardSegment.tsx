@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../common/Card';
-import { Divider } from '../common/Divider';
+import { Card } from './Card';
+import { Divider } from './Divider';
 
 interface CardSegmentProps {
   isFirst: boolean;
@@ -22,5 +22,12 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 const styles = StyleSheet.create({
   segment: { paddingVertical: 0 },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  openBottom: {
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    // Segments overlap, because at a fractional pixel offset the background shows between them.
+    marginBottom: -1,
+    paddingBottom: 1,
+  },
 });
