@@ -15,7 +15,7 @@ import { DurationFields } from './DurationFields';
 import { FocusPermissionNotices } from './FocusPermissionNotices';
 import { TimerDial } from './TimerDial';
 
-const DIAL_SIZE = 196;
+const DIAL_SIZE = 176;
 
 export function FocusSetup(): ReactElement {
   const config = useFocusConfig();
@@ -33,7 +33,7 @@ export function FocusSetup(): ReactElement {
             size={DIAL_SIZE}
             title={PHASE_NAMES.work}
             text={formatCountdown(config.workMin * MS_PER_MINUTE)}
-            caption={`${config.breakMin} min break`}
+            caption={`+ ${config.breakMin} min break`}
             fraction={config.workMin / (config.workMin + config.breakMin)}
           />
         </View>
@@ -45,5 +45,5 @@ export function FocusSetup(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: 'center', paddingBottom: SPACING.sm },
+  dial: { alignItems: 'center', paddingBottom: SPACING.xs },
 });

@@ -34,7 +34,7 @@ export function FocusWidget(): ReactElement {
         {isSessionActive(session) ? (
           <FocusWidgetCountdown session={session} />
         ) : (
-          <FocusWidgetText title="Focus" subtitle={formatDurations(config)} />
+          <FocusWidgetText title="Focus timer" subtitle={formatDurations(config)} />
         )}
       </PressableScale>
       <IconButton

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { formatAppCount } from '../../domain/blocking/blockListText';
 import type { ActiveSession } from '../../domain/focus/focusSession';
 import {
   formatCycle,
@@ -39,8 +38,7 @@ export function FocusWidgetCountdown({ session }: { session: ActiveSession }): R
 
   const status = session.state === 'paused' ? 'Paused' : PHASE_NAMES[session.phase];
   const cycleText = formatCycle(session.cycleIndex, config);
-  const subtitle =
-    blockedCount > 0 ? `${cycleText} · ${formatAppCount(blockedCount)} blocked` : cycleText;
+  const subtitle = blockedCount > 0 ? `${cycleText} · ${blockedCount} blocked` : cycleText;
   return (
     <>
       <ProgressRing {...RING_PROPS} fraction={remainingFraction} color={accent} />

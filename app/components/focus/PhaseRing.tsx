@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ProgressRing } from '../common/ProgressRing';
 import { CountdownRing } from './CountdownRing';
-import { DIAL_STROKE_RATIO } from './TimerDial';
+import { DIAL_STROKE_RATIO, DIAL_TEXT_PROPS } from './TimerDial';
 
 const CHECK_SIZE = 44;
 
@@ -49,16 +49,22 @@ export function PhaseRing({ session, size }: PhaseRingProps): ReactElement {
     >
       <Icon name="checkmark" size={CHECK_SIZE} colorRole={colorRole} />
       <AppText
+        {...DIAL_TEXT_PROPS}
         isCentered
         role="heading"
         aria-live="polite"
         variant="title"
-        maxFontSizeMultiplier={1.2}
+        numberOfLines={2}
         style={styles.title}
       >
         {formatPhaseEnd(session.phase)}
       </AppText>
-      <AppText variant="small" colorRole="secondaryText" style={styles.caption}>
+      <AppText
+        {...DIAL_TEXT_PROPS}
+        variant="small"
+        colorRole="secondaryText"
+        style={styles.caption}
+      >
         Ended at {endTime}
       </AppText>
     </ProgressRing>

@@ -7,13 +7,14 @@ import { ProgressRing } from '../common/ProgressRing';
 
 /** Proportions of the dial's diameter. */
 export const DIAL_STROKE_RATIO = 0.034;
-const FONT_SIZE_RATIO = 0.235;
+const FONT_SIZE_RATIO = 0.225;
 /** Proportions of the font size. */
-const DIGIT_WIDTH_RATIO = 0.58;
+const DIGIT_WIDTH_RATIO = 0.63;
 const COLON_WIDTH_RATIO = 0.26;
 const LINE_HEIGHT_RATIO = 1.15;
 
-const CAPTION_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
+/** Keeps a text inside the ring. */
+export const DIAL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
 
 export interface DialAppearance {
   /** The diameter. The digits scale with it, and not with the system font size. */
@@ -56,7 +57,7 @@ export function TimerDial({
       color={color}
     >
       {title !== undefined && (
-        <AppText {...CAPTION_PROPS} aria-live="polite" variant="bodyStrong" colorRole={colorRole}>
+        <AppText {...DIAL_TEXT_PROPS} aria-live="polite" variant="bodyStrong" colorRole={colorRole}>
           {title}
         </AppText>
       )}
@@ -70,7 +71,7 @@ export function TimerDial({
         ))}
       </View>
       {caption !== undefined && (
-        <AppText {...CAPTION_PROPS} variant="small" colorRole="secondaryText">
+        <AppText {...DIAL_TEXT_PROPS} variant="small" colorRole="secondaryText">
           {caption}
         </AppText>
       )}
