@@ -7,6 +7,8 @@ import type { FakeSystem } from './fakeSystem';
 export interface FakeNotifier extends Notifier, FakeShade {
   /** Lets `durationMs` pass on the device's clock, firing due notifications. */
   advance(durationMs: number): void;
+  /** Returns the next time that `id` is scheduled for, or undefined if it has no schedule. */
+  getFireAtMs(id: string): number | undefined;
   /** Denies or grants the notifications permission. While refused, `schedule` and `present` reject. */
   setRefused(isRefused: boolean): void;
 }
@@ -42,6 +44,7 @@ export function createFakeNotifier(system: FakeSystem): FakeNotifier {
     },
     setReminderPolicy: async (policy) => scheduler.setPolicy(policy),
     advance: (durationMs) => clock.advance(durationMs),
+    getFireAtMs: scheduler.getFireAtMs,
     setRefused: (isRefused) => permissions.setGranted('notifications', !isRefused),
   };
 }

@@ -15,6 +15,7 @@ interface Schedule {
   request: NotificationRequest;
   trigger: FakeTrigger;
   scheduledAtMs: number;
+  triggerMs: number;
   cancelAlarm: Unsubscribe;
 }
 
@@ -23,6 +24,7 @@ interface FakeScheduler {
   addSchedule(request: NotificationRequest, trigger: FakeTrigger): void;
   removeSchedule(id: string): void;
   listRequests(): NotificationRequest[];
+  getFireAtMs(id: string): number | undefined;
   setPolicy(policy: ReminderPolicy): void;
 }
 
@@ -84,7 +86,13 @@ export function createFakeScheduler(
     }
     const dueAtMs = triggerMs + (canScheduleExactAlarms ? 0 : INEXACT_ALARM_DELAY_MS);
     const cancelAlarm = clock.setAlarm(() => handleAlarm(schedule), dueAtMs);
-    const schedule: Schedule = { request, trigger, scheduledAtMs: clock.getNowMs(), cancelAlarm };
+    const schedule: Schedule = {
+      request,
+      trigger,
+      scheduledAtMs: clock.getNowMs(),
+      triggerMs,
+      cancelAlarm,
+    };
     schedulesById.set(request.id, schedule);
   }
 
@@ -119,6 +127,7 @@ export function createFakeScheduler(
     addSchedule,
     removeSchedule,
     listRequests: () => [...schedulesById.values()].map((schedule) => schedule.request),
+    getFireAtMs: (id) => schedulesById.get(id)?.triggerMs,
     setPolicy(policy) {
       reminderPolicy = policy;
     },
