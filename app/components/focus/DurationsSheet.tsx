@@ -13,7 +13,7 @@ export function DurationsSheet({ onClose }: { onClose(): void }): ReactElement {
       onClose={onClose}
     >
       <DurationFields form={form} />
-      <Button label="Done" isDisabled={!form.isValid} onPress={onClose} />
+      <Button label="Done" onPress={() => form.submitForm(onClose)} />
     </Sheet>
   );
 }

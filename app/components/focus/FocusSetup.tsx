@@ -24,7 +24,12 @@ export function FocusSetup(): ReactElement {
   return (
     <Screen
       header={<Header title="Focus" />}
-      footer={<Footer isForm primary={{ ...startAction, isDisabled: !form.isValid }} />}
+      footer={
+        <Footer
+          isForm
+          primary={{ ...startAction, onPress: () => form.submitForm(startAction.onPress) }}
+        />
+      }
     >
       <ScreenScrollView>
         <FocusPermissionNotices />

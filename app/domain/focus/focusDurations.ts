@@ -1,7 +1,7 @@
 import { parseIntegerText } from '../common/integerRange';
 import { type FocusConfig, focusConfigSchema } from './focusConfig';
 
-const DURATION_FIELDS = ['workMin', 'breakMin', 'longBreakMin', 'cyclesBeforeLong'] as const;
+export const DURATION_FIELDS = ['workMin', 'breakMin', 'longBreakMin', 'cyclesBeforeLong'] as const;
 
 export type DurationField = (typeof DURATION_FIELDS)[number];
 export type FocusDurations = Pick<FocusConfig, DurationField>;

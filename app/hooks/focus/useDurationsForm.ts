@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { parseIntegerText } from '../../domain/common/integerRange';
 import {
+  DURATION_FIELDS,
   type DurationField,
   type FocusDurations,
   getDurationError,
@@ -15,14 +16,15 @@ interface FieldProps {
 }
 
 export interface DurationsForm {
-  isValid: boolean;
   getFieldProps(field: DurationField): FieldProps;
   applyPreset(durations: FocusDurations): void;
+  /** Calls `onValid`, or repeats the first error in the snackbar: its field may be out of view. */
+  submitForm(onValid: () => void): void;
 }
 
 /** Stores each valid value at once, and keeps invalid text in its field. */
 export function useDurationsForm(): DurationsForm {
-  const { focusConfig } = useRuntime().stores;
+  const { focusConfig, snackbar } = useRuntime().stores;
   const config = useFocusConfig();
   const [initialDurations, setInitialDurations] = useState<FocusDurations>(config);
   const [invalidTexts, setInvalidTexts] = useState<Partial<Record<DurationField, string>>>({});
@@ -51,9 +53,14 @@ export function useDurationsForm(): DurationsForm {
     focusConfig.changeConfig(durations);
   }
 
-  return {
-    isValid: Object.values(invalidTexts).every((text) => text === undefined),
-    getFieldProps,
-    applyPreset,
-  };
+  function submitForm(onValid: () => void): void {
+    const error = DURATION_FIELDS.map((field) => getFieldProps(field).error).find(Boolean);
+    if (error === undefined) {
+      onValid();
+    } else {
+      snackbar.showMessage({ text: error });
+    }
+  }
+
+  return { getFieldProps, applyPreset, submitForm };
 }
