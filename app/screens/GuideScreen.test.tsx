@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { enterText, pressButton, pressControl, renderApp } from '../../test/support/renderApp';
+
+async function openTopicFromRefusal() {
+  const { device } = await renderApp();
+  device.grayscale.setRefusing(true);
+  await pressButton('Wellbeing');
+  await pressControl('switch', 'Grayscale');
+  await pressButton('Open the grayscale guide');
+}
+
+async function openList() {
+  await openTopicFromRefusal();
+  await pressButton('All topics');
+}
+
+describe('a topic', () => {
+  it('opens from the grayscale error', async () => {
+    await openTopicFromRefusal();
+
+    expect(screen.getByRole('heading', { name: 'If the screen stays in color' })).toBeOnTheScreen();
+  });
+
+  it('leads to its feature', async () => {
+    await openTopicFromRefusal();
+
+    await pressButton('Open Wellbeing');
+
+    expect(screen.getByRole('switch', { name: 'Schedule' })).toBeOnTheScreen();
+  });
+
+  it('omits "All topics" when opened from the list', async () => {
+    await openList();
+
+    await pressButton('Screen time');
+
+    expect(screen.getByRole('heading', { name: 'Why Month is by weeks' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'All topics' })).toBeNull();
+  });
+});
+
+describe('the list', () => {
+  it('keeps only the topics that match the search', async () => {
+    await openList();
+
+    await enterText('Search the guide', 'usb');
+
+    expect(screen.getByRole('button', { name: 'Grayscale' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Screen time' })).toBeNull();
+  });
+
+  it('returns to every topic from the no-results state', async () => {
+    await openList();
+    await enterText('Search the guide', 'zebra');
+
+    await pressButton('Show all topics');
+
+    expect(screen.getByRole('button', { name: 'Screen time' })).toBeOnTheScreen();
+  });
+});
