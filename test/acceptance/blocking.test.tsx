@@ -10,7 +10,6 @@ import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
 
 async function startWorkPhase() {
   const { device } = await renderApp(createBlockingDevice(IDLE_FOCUS_SESSION));
-  await pressButton('Focus');
   await pressButton('Start focus');
   return device;
 }
