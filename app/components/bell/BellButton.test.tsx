@@ -1,4 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { App } from '../../../App';
 import { createAwaitingSession, createRunningSession } from '../../../test/fixtures/focus';
 import { createTestHabit, createTestWaterHabit } from '../../../test/fixtures/habits';
 import { createTestTask, createTestTasks } from '../../../test/fixtures/tasks';
@@ -12,9 +14,10 @@ import {
   renderApp,
   runAndSettle,
 } from '../../../test/support/renderApp';
+import { seedHabits } from '../../../test/support/seedHabits';
 import { createDeviceWithTasks } from '../../../test/support/seedTasks';
 import { BELL_LABEL, queryBell } from '../../../test/support/taskScreens';
-import { createTestDevice, seedCollection } from '../../../test/support/testDevice';
+import { createTestDevice, seedCollection, startRuntime } from '../../../test/support/testDevice';
 import { MS_PER_HOUR, toEpochMs } from '../../domain/time/timeOfDay';
 import { FOCUS_SESSION_COLLECTION } from '../../storage/collections';
 
@@ -47,6 +50,25 @@ async function clearBell() {
 }
 
 describe('the bell', () => {
+  it('counts a new reminder in the single commit of the minute tick', async () => {
+    const device = createDeviceWithTasks([createTestTask({ dueDate: TODAY })]);
+    seedHabits(device, [createTestWaterHabit({ reminderTimes: ['14:09'] })]);
+    const runtime = await startRuntime(device);
+    const onRender = jest.fn();
+    render(
+      <Profiler id="app" onRender={onRender}>
+        <App runtime={runtime} />
+      </Profiler>,
+    );
+    await runAndSettle();
+    onRender.mockClear();
+
+    await runAndSettle(() => advanceTo(device, TODAY, '14:09'));
+
+    expect(queryBell()).toHaveAccessibleName('2 items need attention');
+    expect(onRender).toHaveBeenCalledTimes(1);
+  });
+
   it('appears at midnight for a task due on the new day', async () => {
     const { device } = await renderApp(
       createDeviceWithTasks([createTestTask({ dueDate: '2027-01-22' })]),

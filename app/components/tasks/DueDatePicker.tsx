@@ -40,6 +40,7 @@ export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactE
         />
       ))}
       <Chip
+        icon={customDate === null ? undefined : 'calendar-clear-outline'}
         label={customDate === null ? 'Other' : formatDueDate(customDate, today, locale)}
         isSelected={customDate !== null}
         onPress={() => setIsDialogOpen(true)}
