@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createTestApp } from '../../test/fixtures/apps';
 import { createSessionEvents, createTestBucket } from '../../test/fixtures/usage';
 import { pressButton, pressControl, renderApp, runAndSettle } from '../../test/support/renderApp';
-import { createTestDevice } from '../../test/support/testDevice';
+import { createTestDevice, seedCollection } from '../../test/support/testDevice';
+import { RENAMED_APPS_COLLECTION } from '../storage/collections';
 
 function createUsageDevice() {
   const device = createTestDevice();
@@ -60,6 +62,15 @@ describe('WellbeingScreen totals', () => {
     expect(screen.getByLabelText('Chess, 6 min, 1 open, 5%')).toBeOnTheScreen();
   });
 
+  it('uses the name that the user gave an app', async () => {
+    const device = createUsageDevice();
+    seedCollection(device, RENAMED_APPS_COLLECTION, [createTestApp('Clips', { label: 'Videos' })]);
+
+    await openWellbeing(device);
+
+    expect(screen.getByLabelText('Videos, 1 h, 1 open, 50%')).toBeOnTheScreen();
+  });
+
   it('narrows the list to a tapped bar', async () => {
     await openWellbeing();
 
@@ -93,7 +104,7 @@ describe('WellbeingScreen totals', () => {
 
     await pressControl('tab', 'Month');
 
-    expect(screen.getByText(/^Opens are counted from 17 January\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Opens are counted from 17 Jan\./)).toBeOnTheScreen();
   });
 
   it('shows no launch count for a week without events', async () => {

@@ -13,6 +13,7 @@ const AXIS_LABEL_WIDTH = 96;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.7;
 const MUTED_OPACITY = 0.36;
+const NO_DATA_OPACITY = 0.14;
 const HIGHLIGHT_ALPHA = 0.06;
 const MAX_FONT_SCALE = 1.2;
 
@@ -20,7 +21,7 @@ export const BAR_CHART_HEIGHT = PLOT_HEIGHT + SPACING.xs + AXIS_LABEL_HEIGHT;
 
 export interface ChartBar {
   key: string;
-  /** null means no data: it draws no bar and cannot be pressed. 0 draws a baseline mark. */
+  /** 0 draws a baseline mark. null means no data: its mark is fainter and cannot be pressed. */
   value: number | null;
   label?: string;
   /** A short text that stands where the bar would. */
@@ -28,6 +29,13 @@ export interface ChartBar {
   accessibilityLabel: string;
   isMuted?: boolean;
   isSelected?: boolean;
+}
+
+function getBarOpacity({ value, isMuted }: ChartBar): number {
+  if (value === null) {
+    return NO_DATA_OPACITY;
+  }
+  return isMuted || value === 0 ? MUTED_OPACITY : 1;
 }
 
 /** The touch target and the texts of one bar. */
@@ -102,21 +110,21 @@ export function BarChart({ bars, color, referenceLine, onPressBar }: BarChartPro
               strokeDasharray="3 3"
             />
           )}
-          {bars.map(
-            ({ key, value, isMuted }, index) =>
-              value !== null && (
-                <Rect
-                  key={key}
-                  x={index * columnWidth + (columnWidth - barWidth) / 2}
-                  y={getTop(value)}
-                  width={barWidth}
-                  height={PLOT_HEIGHT - getTop(value)}
-                  rx={Math.min(RADII.bar, barWidth / 3, (PLOT_HEIGHT - getTop(value)) / 2)}
-                  fill={value > 0 ? color : colors.outline}
-                  opacity={isMuted || value === 0 ? MUTED_OPACITY : 1}
-                />
-              ),
-          )}
+          {bars.map((bar, index) => {
+            const top = getTop(bar.value ?? 0);
+            return (
+              <Rect
+                key={bar.key}
+                x={index * columnWidth + (columnWidth - barWidth) / 2}
+                y={top}
+                width={barWidth}
+                height={PLOT_HEIGHT - top}
+                rx={Math.min(RADII.bar, barWidth / 3, (PLOT_HEIGHT - top) / 2)}
+                fill={bar.value ? color : colors.outline}
+                opacity={getBarOpacity(bar)}
+              />
+            );
+          })}
         </Svg>
         {bars.map((bar, index) => (
           <BarColumn
@@ -145,6 +153,6 @@ const styles = StyleSheet.create({
   plot: { flex: 1, height: BAR_CHART_HEIGHT, flexDirection: 'row' },
   drawing: { position: 'absolute' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: RADII.bar },
-  placeholder: { width: SPACING.xxl, marginBottom: SPACING.sm },
+  placeholder: { width: SPACING.xxl, marginBottom: SPACING.md },
   axisLabel: { width: AXIS_LABEL_WIDTH, pointerEvents: 'none' },
 });

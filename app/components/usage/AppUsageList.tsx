@@ -8,12 +8,7 @@ import { ListRow } from '../common/ListRow';
 import { AppUsageRow } from './AppUsageRow';
 import { COLLAPSED_ROW_COUNT } from './usageLayout';
 
-interface AppUsageListProps {
-  summary: UsageSummary;
-  hasLaunchCounts: boolean;
-}
-
-export function AppUsageList({ summary, hasLaunchCounts }: AppUsageListProps): ReactElement {
+export function AppUsageList({ summary }: { summary: UsageSummary }): ReactElement {
   const { records } = summary;
   const { formatNumber } = useLocale();
   const displayNames = useDisplayNames();
@@ -31,7 +26,6 @@ export function AppUsageList({ summary, hasLaunchCounts }: AppUsageListProps): R
           name={displayNames.get(record.packageName) ?? record.label}
           record={record}
           summary={summary}
-          hasLaunchCount={hasLaunchCounts}
         />
       ))}
       {records.length > COLLAPSED_ROW_COUNT && (

@@ -15,22 +15,16 @@ interface AppUsageRowProps {
   record: UsageRecord;
   /** The summary that holds `record`. Its longest record fills the bar. */
   summary: UsageSummary;
-  hasLaunchCount: boolean;
 }
 
-export function AppUsageRow({
-  name,
-  record,
-  summary,
-  hasLaunchCount,
-}: AppUsageRowProps): ReactElement {
+export function AppUsageRow({ name, record, summary }: AppUsageRowProps): ReactElement {
   const { colors } = useTheme();
   const locale = useLocale();
   const durationText = formatUsageDuration(record.foregroundMs);
   const shareText = formatShare(record.foregroundMs, summary.totalMs, locale);
-  const detailTexts = hasLaunchCount
-    ? [formatLaunchCount(record.launches, locale), shareText]
-    : [shareText];
+  // With no launch on record, the app was opened earlier or the system has dropped the event.
+  const detailTexts =
+    record.launches > 0 ? [formatLaunchCount(record.launches, locale), shareText] : [shareText];
   const fullBarMs = Math.max(MS_PER_MINUTE, summary.records[0]?.foregroundMs ?? 0);
 
   return (

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { UsageReport } from '../../domain/usage/usageReport';
-import { formatCoverageNote, hasLaunchCounts } from '../../domain/usage/usageText';
+import { formatCoverageNote } from '../../domain/usage/usageText';
 import { useSegmentSelection } from '../../hooks/usage/useSegmentSelection';
 import { useLocale } from '../../hooks/useLocale';
-import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { AppUsageList } from './AppUsageList';
 import { UsageChartCard } from './UsageChartCard';
+import { usageLayout } from './usageLayout';
 
 export function UsageReportCards({ report }: { report: UsageReport }): ReactElement {
   const { selectedSegment, toggleSegment, clearSelection } = useSegmentSelection(report);
@@ -20,19 +19,12 @@ export function UsageReportCards({ report }: { report: UsageReport }): ReactElem
         onPressSegment={toggleSegment}
         onClearSelection={clearSelection}
       />
-      <AppUsageList
-        summary={selectedSegment ?? report}
-        hasLaunchCounts={hasLaunchCounts(report, selectedSegment)}
-      />
+      <AppUsageList summary={selectedSegment ?? report} />
       {coverageNote !== null && (
-        <AppText variant="caption" colorRole="secondaryText" style={styles.note}>
+        <AppText variant="caption" colorRole="secondaryText" style={usageLayout.note}>
           {coverageNote}
         </AppText>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: SPACING.lg },
-});

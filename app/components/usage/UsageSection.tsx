@@ -16,7 +16,7 @@ export function UsageSection({ period }: { period: UsagePeriod }): ReactElement 
   const { state, retryQuery } = useUsageQuery(period);
   switch (state.status) {
     case 'loading':
-      return <UsageSkeleton />;
+      return <UsageSkeleton hasNote={period === 'month'} />;
     case 'loaded':
       return <UsageReportCards report={state.report} />;
     case 'noAccess':
@@ -38,7 +38,7 @@ export function UsageSection({ period }: { period: UsagePeriod }): ReactElement 
           <EmptyState
             icon="alert-circle-outline"
             title="Screen time did not load"
-            message="Android could not provide your usage just now."
+            message="Android could not provide your usage. Trying again usually helps."
             action={{ label: 'Retry', onPress: retryQuery }}
           />
         </Card>

@@ -24,7 +24,7 @@ function SkeletonLine({ variant, width }: SkeletonLineProps): ReactElement {
   );
 }
 
-export function UsageSkeleton(): ReactElement {
+export function UsageSkeleton({ hasNote }: { hasNote: boolean }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -50,6 +50,12 @@ export function UsageSkeleton(): ReactElement {
           <SkeletonLine variant="body" width="35%" />
         </View>
       </ListCard>
+      {hasNote && (
+        <View style={usageLayout.note}>
+          <SkeletonLine variant="caption" width="100%" />
+          <SkeletonLine variant="caption" width="70%" />
+        </View>
+      )}
     </View>
   );
 }

@@ -87,11 +87,6 @@ export function formatTotalDetail(
   return `${formatUsageDuration(report.dailyAverageMs)} a day on average`;
 }
 
-/** False if the system holds no events for `segment`, or for the report if it is undefined. */
-export function hasLaunchCounts({ firstEventMs }: UsageReport, segment?: UsageSegment): boolean {
-  return firstEventMs !== null && firstEventMs < (segment?.endMs ?? Infinity);
-}
-
 /** Explains which figures of `segment`, or of the whole report, are incomplete; null if none is. */
 export function formatCoverageNote(
   report: UsageReport,
@@ -106,10 +101,10 @@ export function formatCoverageNote(
   if (!sources.includes('bucket')) {
     return null;
   }
-  const bucketNote = 'Older weeks are Android’s own totals and can differ from Day and Week.';
-  if (report.firstEventMs === null || !hasLaunchCounts(report, segment)) {
-    return `Opens are no longer known for these dates. ${bucketNote}`;
+  const bucketNote = 'Older weeks use Android’s totals, which can differ from Week.';
+  if (report.firstEventMs === null || (segment && segment.endMs <= report.firstEventMs)) {
+    return `Opens are no longer known. ${bucketNote}`;
   }
-  const dateText = formatters.formatDate(getLocalDate(report.firstEventMs), 'monthDay');
+  const dateText = formatters.formatDate(getLocalDate(report.firstEventMs), 'monthDayShort');
   return `Opens are counted from ${dateText}. ${bucketNote}`;
 }
