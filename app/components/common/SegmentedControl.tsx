@@ -52,8 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',
