@@ -19,7 +19,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={styles.gestureArea}>
-        <Screen background={<LakeWallpaper />} toolbar={isToolbarVisible && <HomeToolbar />}>
+        <Screen
+          shouldAvoidKeyboard={false}
+          background={<LakeWallpaper />}
+          toolbar={isToolbarVisible && <HomeToolbar />}
+        >
           <HomeContent />
         </Screen>
       </View>

@@ -29,7 +29,7 @@ export function AppSheet({ app, favorites, onClose }: AppSheetProps): ReactEleme
 
   if (isRenaming) {
     return (
-      <Sheet title="Rename" subtitle="Search finds the app by both names." onClose={onClose}>
+      <Sheet title="Rename" subtitle="Search still finds the original name." onClose={onClose}>
         <RenameAppForm app={app} onClose={onClose} />
       </Sheet>
     );

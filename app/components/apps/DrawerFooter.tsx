@@ -22,7 +22,7 @@ export function DrawerFooter({ drawer }: { drawer: Drawer }): ReactElement | nul
   return (
     <View>
       {rows.length > 0 && (
-        <View style={styles.divider}>
+        <View style={[styles.divider, !isSearching && styles.besideLetterIndex]}>
           <Divider />
         </View>
       )}
@@ -43,5 +43,6 @@ export function DrawerFooter({ drawer }: { drawer: Drawer }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  divider: { marginVertical: SPACING.sm, marginRight: SPACING.xxl },
+  divider: { marginVertical: SPACING.sm },
+  besideLetterIndex: { marginRight: SPACING.xxl },
 });

@@ -1,9 +1,11 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   ScrollView,
   type ScrollViewProps,
+  StyleSheet,
+  View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useCloseDrawerGesture } from '../../hooks/apps/useCloseDrawerGesture';
@@ -14,11 +16,17 @@ interface DrawerScrollViewProps extends ScrollViewProps {
 
 /** The list's scroll view. A swipe down closes the Drawer if it starts while the list is at the top. */
 export function DrawerScrollView({
+  children,
+  contentContainerStyle,
   onScroll,
   ...scrollViewProps
 }: DrawerScrollViewProps): ReactElement {
   const [isAtTop, setIsAtTop] = useState(true);
-  const closeGesture = useCloseDrawerGesture().enabled(isAtTop);
+  // Android's scroll view takes every vertical drag, and cancels gestures that are not simultaneous.
+  const scrollGesture = useMemo(() => Gesture.Native(), []);
+  const closeGesture = useCloseDrawerGesture()
+    .enabled(isAtTop)
+    .simultaneousWithExternalGesture(scrollGesture);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     setIsAtTop(event.nativeEvent.contentOffset.y < 1);
@@ -26,12 +34,22 @@ export function DrawerScrollView({
   }
 
   return (
-    // Android's scroll view takes every vertical drag, and cancels gestures that are not simultaneous.
-    <GestureDetector
-      gesture={Gesture.Simultaneous(Gesture.Native(), closeGesture)}
-      touchAction={isAtTop ? 'pan-down' : 'pan-y'}
-    >
-      <ScrollView {...scrollViewProps} onScroll={handleScroll} />
+    <GestureDetector gesture={scrollGesture}>
+      <ScrollView
+        {...scrollViewProps}
+        onScroll={handleScroll}
+        contentContainerStyle={styles.content}
+      >
+        <GestureDetector gesture={closeGesture} touchAction="pan-down">
+          <View collapsable={false} style={[styles.content, contentContainerStyle]}>
+            {children}
+          </View>
+        </GestureDetector>
+      </ScrollView>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -19,6 +19,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Keeps the snackbar off a column of buttons, where a repeated tap would press its action. */
   snackbarRightInset?: number;
+  /** False for a screen without inputs that must keep its size under another screen's keyboard. */
+  shouldAvoidKeyboard?: boolean;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Screen({
   toolbar,
   footer,
   snackbarRightInset = 0,
+  shouldAvoidKeyboard = true,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -46,7 +49,7 @@ export function Screen({
     // The keyboard covers the bottom inset, so the offset takes that padding back.
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={isFocused}
+      enabled={shouldAvoidKeyboard && isFocused}
       keyboardVerticalOffset={-bottom}
       style={styles.screen}
     >

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHomeAccessibilityActions } from '../../hooks/home/useHomeAccessibilityActions';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useSettings } from '../../hooks/useSettings';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -14,13 +15,14 @@ const MIN_REGULAR_HEIGHT = 700;
 /** Everything on Home between the wallpaper and the toolbar. It fills its parent and never scrolls. */
 export function HomeContent(): ReactElement {
   const isToolbarVisible = useSettings((settings) => settings.isToolbarVisible);
+  const accessibilityProps = useHomeAccessibilityActions();
   const [size, handleLayout] = useMeasuredSize();
   const isCompact = size !== null && size.height < MIN_REGULAR_HEIGHT;
 
   return (
     <View onLayout={handleLayout} style={[styles.content, isToolbarVisible && styles.aboveToolbar]}>
       <View style={[styles.header, !isCompact && styles.regularHeader]}>
-        <View style={styles.clock}>
+        <View {...accessibilityProps} style={styles.clock}>
           <HomeClock isCompact={isCompact} />
         </View>
         <BellButton />
@@ -35,6 +37,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.md },
   aboveToolbar: { paddingBottom: SPACING.md + SIZES.toolbar },
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: SPACING.sm },
-  regularHeader: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  regularHeader: { paddingTop: SPACING.xl, marginBottom: SPACING.sm },
   clock: { flex: 1, paddingLeft: SPACING.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWaterReminderHint } from '../../hooks/habits/useWaterReminderHint';
 import { useWaterReminders } from '../../hooks/habits/water/useWaterReminders';
 import { createThemedStyles } from '../../theme/theme';
-import { RADII, SPACING } from '../../theme/tokens';
+import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -10,7 +10,8 @@ import { PressableScale } from '../common/PressableScale';
 import { SlideInView } from '../common/SlideInView';
 import { WIDGET_TEXT_PROPS } from './widgetRow';
 
-const HINT_HEIGHT = 40;
+const HINT_HEIGHT = 30;
+const HIT_SLOP = (SIZES.touchTarget - HINT_HEIGHT) / 2;
 
 /** Floats over the date line, where it covers no control, moves no row and leaves Undo on screen. */
 export function WaterReminderHint(): ReactElement | null {
@@ -28,8 +29,8 @@ export function WaterReminderHint(): ReactElement | null {
   }
   return (
     <SlideInView aria-live="polite" distance={SPACING.xs} style={styles.hint}>
-      <PressableScale hitSlop={SPACING.xs} onPress={acceptHint} style={styles.acceptButton}>
-        <Icon name="alarm-outline" colorRole="accent" />
+      <PressableScale hitSlop={HIT_SLOP} onPress={acceptHint} style={styles.acceptButton}>
+        <Icon name="alarm-outline" size={SIZES.iconSmall} colorRole="accent" />
         <AppText
           {...WIDGET_TEXT_PROPS}
           variant="smallStrong"
@@ -56,8 +57,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     bottom: -SPACING.xs,
     flexDirection: 'row',
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.card,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xl,
+    borderRadius: RADII.full,
     borderWidth: 1,
     borderColor: colors.accent,
     backgroundColor: colors.card,

@@ -1,11 +1,20 @@
-const MAX_ROW_COUNTS = { habits: 4, tasks: 3, focus: 1 };
-/** Across all widgets. More rows would push the favorites over the wallpaper's scenery. */
-const MAX_TOTAL_ROW_COUNT = 7;
+/** The order in which widgets get rows. It also caps them at 4 for habits and 3 for tasks. */
+const ROW_PRIORITY = [
+  'habits',
+  'tasks',
+  'focus',
+  'habits',
+  'habits',
+  'tasks',
+  'habits',
+  'tasks',
+] as const;
+/** Of widgets and favorites together. More rows would cover a tall phone's wallpaper. */
+const MAX_TOTAL_ROW_COUNT = 8;
 /** The height that one column of favorites must leave free. */
 const MIN_WALLPAPER_HEIGHT = 120;
-const WIDGET_IDS_BY_PRIORITY = ['habits', 'tasks', 'focus'] as const;
 
-export type RowCounts = Record<(typeof WIDGET_IDS_BY_PRIORITY)[number], number>;
+export type RowCounts = Record<(typeof ROW_PRIORITY)[number], number>;
 
 /** Heights in dp. */
 interface HomeMetrics {
@@ -32,36 +41,28 @@ interface HomeLayout {
 }
 
 /**
- * Shares `availableHeight` in this order: two columns of favorites, a first row for each widget,
- * further habit rows, further task rows, and one column of favorites.
+ * Reserves two columns of favorites, and gives the rest of `availableHeight` to widget rows. If enough
+ * remains, the favorites get one column.
  */
 export function getHomeLayout(input: HomeLayoutInput, metrics: HomeMetrics): HomeLayout {
   const { availableHeight, requestedRowCounts, favoriteCount } = input;
   const { widgetRowHeight, widgetChromeHeight, favoriteRowHeight, snackbarHeight } = metrics;
-  const twoColumnHeight = Math.ceil(favoriteCount / 2) * favoriteRowHeight;
-  const maxWidgetsHeight = availableHeight - Math.max(twoColumnHeight, snackbarHeight);
+  const favoriteRowCount = Math.ceil(favoriteCount / 2);
+  const reservedHeight = Math.max(favoriteRowCount * favoriteRowHeight, snackbarHeight);
   const rowCounts: RowCounts = { habits: 0, tasks: 0, focus: 0 };
-  let widgetsHeight = 0;
+  let freeRowCount = MAX_TOTAL_ROW_COUNT - favoriteRowCount;
+  let freeHeight = availableHeight;
 
-  for (const widgetId of listRowRequests(requestedRowCounts)) {
-    const addedHeight = widgetRowHeight + (rowCounts[widgetId] === 0 ? widgetChromeHeight : 0);
-    if (widgetsHeight + addedHeight > maxWidgetsHeight) {
-      break;
+  for (const widgetId of ROW_PRIORITY) {
+    const rowHeight = widgetRowHeight + (rowCounts[widgetId] === 0 ? widgetChromeHeight : 0);
+    const hasRoom = freeRowCount > 0 && freeHeight - rowHeight >= reservedHeight;
+    if (hasRoom && rowCounts[widgetId] < requestedRowCounts[widgetId]) {
+      rowCounts[widgetId] += 1;
+      freeRowCount -= 1;
+      freeHeight -= rowHeight;
     }
-    rowCounts[widgetId] += 1;
-    widgetsHeight += addedHeight;
   }
 
-  const freeHeight = availableHeight - widgetsHeight - favoriteCount * favoriteRowHeight;
-  return { rowCounts, favoriteColumnCount: freeHeight >= MIN_WALLPAPER_HEIGHT ? 1 : 2 };
-}
-
-/** Returns a widget's id once for each row that it may get, the most important row first. */
-function listRowRequests(requestedRowCounts: RowCounts): (keyof RowCounts)[] {
-  const firstRows = WIDGET_IDS_BY_PRIORITY.filter((widgetId) => requestedRowCounts[widgetId] > 0);
-  const furtherRows = firstRows.flatMap((widgetId) => {
-    const rowCount = Math.min(requestedRowCounts[widgetId], MAX_ROW_COUNTS[widgetId]);
-    return Array.from({ length: rowCount - 1 }, () => widgetId);
-  });
-  return [...firstRows, ...furtherRows].slice(0, MAX_TOTAL_ROW_COUNT);
+  const wallpaperHeight = freeHeight - favoriteCount * favoriteRowHeight;
+  return { rowCounts, favoriteColumnCount: wallpaperHeight >= MIN_WALLPAPER_HEIGHT ? 1 : 2 };
 }
