@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createTestApp } from '../../test/fixtures/apps';
 import { createDeviceBlockingClips, openDrawer } from '../../test/support/launcherScreens';
 import {
@@ -35,6 +36,20 @@ describe('search', () => {
     await pressButton('Apps');
 
     expect(screen.getByLabelText('Search apps')).toHaveDisplayValue('');
+  });
+});
+
+describe('the keyboard', () => {
+  it.each([
+    ['Home is pressed', (device) => device.systemNavigation.pressHome()],
+    ['the list is dragged', () => fireEvent(screen.getByText('Mail'), 'scrollBeginDrag')],
+  ])('closes when %s', async (_, performAction) => {
+    const device = await openDrawer();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await runAndSettle(() => performAction(device));
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 });
 

@@ -65,6 +65,15 @@ test.describe('the Drawer', () => {
     await expect(phone.getButton('Authenticator')).toBeInViewport();
   });
 
+  test('closes on a second swipe down after scrolling back', async ({ phone }) => {
+    await phone.swipeFrom(LIST_POINT, 0, -150);
+    await phone.swipeFrom(LIST_POINT, 0, 480);
+
+    await phone.swipeFrom(LIST_POINT, 0, 200);
+
+    await expect(phone.getButton('Apps')).toBeVisible();
+  });
+
   test('jumps to a tapped letter', async ({ phone, page }) => {
     await page.getByRole('slider').getByText('C').tap();
 

@@ -55,7 +55,7 @@ export function DrawerList({ drawer, onOpenSheet }: DrawerListProps): ReactEleme
         // Following the first visible row through a search would scroll past the best match.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />

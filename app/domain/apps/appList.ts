@@ -1,6 +1,6 @@
 import type { HiddenApp, RenamedApp } from './appPreferences';
 import { findReferencedApp } from './appReferences';
-import { createSearchTerms, type Searchable } from './appSearch';
+import { createSearchText, type Searchable } from './appSearch';
 import type { InstalledApp } from './installedApp';
 
 /** An installed app with the user's preferences applied. */
@@ -33,7 +33,7 @@ export function buildAppList(input: AppListInput): ListedApp[] {
         ...app,
         displayName,
         isHidden: hiddenPackages.has(app.packageName),
-        searchTerms: createSearchTerms([displayName, app.label]),
+        searchText: createSearchText([displayName, app.label]),
       };
     })
     .sort(

@@ -26,7 +26,7 @@ describe('searchApps', () => {
     expect(searchLabels(['Mail', 'Maps'], query)).toEqual(['Mail', 'Maps']);
   });
 
-  it('ranks prefixes, then word starts, initials and substrings', () => {
+  it('ranks prefixes, then word starts and initials, then substrings', () => {
     const labels = ['Amazon', 'Google Maps', 'My Account', 'Maps', 'Mail'];
 
     expect(searchLabels(labels, 'ma')).toEqual([

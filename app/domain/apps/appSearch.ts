@@ -3,15 +3,8 @@ import { matchSorter, rankings } from 'match-sorter';
 const SEPARATORS = /[\p{P}\s]+/gu;
 const CAMEL_CASE_BOUNDARY = /(\p{Ll})(\p{Lu})/gu;
 
-/** The spellings of an item's names, computed once so that a keystroke only compares them. */
-interface SearchTerms {
-  /** Each name without separators and as words: `youtube`, `you tube`. */
-  spellings: string[];
-  initials: string[];
-}
-
 export interface Searchable {
-  searchTerms: SearchTerms;
+  searchText: string;
 }
 
 function splitWords(name: string): string[] {
@@ -19,14 +12,18 @@ function splitWords(name: string): string[] {
   return words.filter((word) => word !== '');
 }
 
-export function createSearchTerms(names: string[]): SearchTerms {
-  const wordLists = [...new Set(names)].map(splitWords);
-  return {
-    spellings: [...new Set(wordLists.flatMap((words) => [words.join(''), words.join(' ')]))],
-    initials: wordLists
-      .filter((words) => words.length > 1)
-      .map((words) => words.map(([initial]) => initial).join('')),
-  };
+function listSpellings(name: string): string[] {
+  const words = splitWords(name);
+  const initials = words.map(([initial]) => initial).join('');
+  return [words.join(''), ...words.slice(1), initials];
+}
+
+/**
+ * Returns each name without separators, then its later words and its initials: `youtube tube yt`.
+ * They form one string because match-sorter's time grows with the number of strings.
+ */
+export function createSearchText(names: string[]): string {
+  return [...new Set(names)].flatMap(listSpellings).join(' ');
 }
 
 /** True if `query` has only spaces and punctuation, which the search ignores. */
@@ -36,17 +33,14 @@ export function isBlankQuery(query: string): boolean {
 
 /**
  * Returns the matches for `query`, ignoring case, accents and punctuation: prefixes first, then word
- * starts, initials and other substrings. Ties keep the order of `apps`. A blank query matches all.
+ * starts and initials, then substrings. Ties keep the order of `apps`. A blank query matches all.
  */
 export function searchApps<App extends Searchable>(apps: App[], query: string): App[] {
   if (isBlankQuery(query)) {
     return apps;
   }
   return matchSorter(apps, query.replace(SEPARATORS, '').toLowerCase(), {
-    keys: [
-      (app) => app.searchTerms.spellings,
-      { key: (app) => app.searchTerms.initials, maxRanking: rankings.WORD_STARTS_WITH },
-    ],
+    keys: [(app) => app.searchText],
     threshold: rankings.CONTAINS,
     baseSort: (first, second) => first.index - second.index,
   });

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ListedApp } from '../../domain/apps/appList';
-import { createSearchTerms, isBlankQuery, searchApps } from '../../domain/apps/appSearch';
+import { createSearchText, isBlankQuery, searchApps } from '../../domain/apps/appSearch';
 import { buildSectionRows, type DrawerRow } from '../../domain/apps/drawerRows';
 import { BUILT_IN_SCREENS, type BuiltInScreen } from '../../navigation/builtInScreens';
 import { useAppNavigation } from '../../navigation/routes';
@@ -13,7 +13,7 @@ import { useVisibleApps } from './useVisibleApps';
 
 const SEARCHABLE_SCREENS = BUILT_IN_SCREENS.map((screen) => ({
   ...screen,
-  searchTerms: createSearchTerms([screen.route]),
+  searchText: createSearchText([screen.route]),
 }));
 
 export interface Drawer {
