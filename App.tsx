@@ -1,3 +1,8 @@
+import { OnboardingScreen } from './app/screens/OnboardingScreen';
+import { LicensesScreen } from './app/screens/LicensesScreen';
+import { AboutScreen } from './app/screens/AboutScreen';
+import { SettingsScreen } from './app/screens/SettingsScreen';
+import { CustomizeScreen } from './app/screens/CustomizeScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -55,6 +60,11 @@ function AppStack(): ReactElement {
       <Stack.Screen name="Wellbeing" component={WellbeingScreen} />
       <Stack.Screen name="Guide" component={GuideScreen} />
       <Stack.Screen name="GuideTopic" component={GuideTopicScreen} />
+<Stack.Screen name="Customize" component={CustomizeScreen} />
+<Stack.Screen name="Settings" component={SettingsScreen} />
+<Stack.Screen name="About" component={AboutScreen} />
+<Stack.Screen name="Licenses" component={LicensesScreen} />
+<Stack.Screen name="Onboarding" component={OnboardingScreen} />
     </Stack.Navigator>
   );
 }

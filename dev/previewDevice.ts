@@ -1,3 +1,5 @@
+import { connectBrowserPhotos } from './browserPhotos';
+import { connectBrowserFiles } from './browserFiles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PERMISSION_IDS } from '../app/domain/permissions/permission';
 import { createFakeDevice, type FakeDevice } from '../test/fakes/fakeDevice';
@@ -14,9 +16,7 @@ interface DeviceSnapshot extends Scenario {
 }
 
 /** `?scenario=` replaces the stored phone once, and `&now=2027-01-21T14:08` sets its clock. */
-async function loadSnapshot(): Promise<DeviceSnapshot> {
-  const parameters = new URLSearchParams(location.search);
-  history.replaceState(null, '', location.pathname);
+async function loadSnapshot(parameters: URLSearchParams): Promise<DeviceSnapshot> {
   const storedSnapshot = await AsyncStorage.getItem(SNAPSHOT_KEY);
   if (storedSnapshot !== null && !parameters.has('scenario')) {
     return JSON.parse(storedSnapshot) as DeviceSnapshot;
@@ -46,7 +46,9 @@ function followBrowserClock({ clock }: FakeDevice): void {
 }
 
 export async function createPreviewDevice(): Promise<FakeDevice> {
-  const { storedEntries, clockOffsetMs, ...options } = await loadSnapshot();
+  const parameters = new URLSearchParams(location.search);
+  history.replaceState(null, '', location.pathname);
+  const { storedEntries, clockOffsetMs, ...options } = await loadSnapshot(parameters);
   const device = createFakeDevice({
     ...options,
     nowMs: Date.now() + clockOffsetMs,
@@ -54,6 +56,8 @@ export async function createPreviewDevice(): Promise<FakeDevice> {
   });
   storedEntries.forEach(([key, value]) => device.keyValueStorage.valuesByKey.set(key, value));
   device.clipboard.copyText = (text) => navigator.clipboard.writeText(text);
+  await connectBrowserFiles(device, parameters.has('scenario'));
+  await connectBrowserPhotos(device, parameters.has('scenario'));
   addSampleUsage(device);
   followBrowserClock(device);
   // A reload, a closed tab and a tab switch all hide the page first.

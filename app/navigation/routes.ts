@@ -20,6 +20,11 @@ export type RouteParams = {
   BlockedApp: { packageName: string };
   AccessibilityDisclosure: undefined;
   Wellbeing: undefined;
+  Customize: undefined;
+  Settings: undefined;
+  About: undefined;
+  Licenses: undefined;
+  Onboarding: undefined;
   Guide: undefined;
   GuideTopic: { topicId: GuideTopicId };
 };

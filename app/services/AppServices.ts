@@ -1,3 +1,6 @@
+import type { WallpaperPhotos } from './WallpaperPhotos';
+import type { SystemBars } from './SystemBars';
+import type { Files } from './Files';
 import type { AppLifecycle } from './AppLifecycle';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
@@ -18,6 +21,7 @@ export interface AppServices {
   clipboard: Clipboard;
   clock: Clock;
   DateTimePicker: DateTimePicker;
+  files: Files;
   foregroundWatcher: ForegroundWatcher;
   grayscale: Grayscale;
   haptics: Haptics;
@@ -27,6 +31,8 @@ export interface AppServices {
   localization: Localization;
   notifier: Notifier;
   permissions: Permissions;
+  systemBars: SystemBars;
   systemNavigation: SystemNavigation;
   usageSource: UsageSource;
+  wallpaperPhotos: WallpaperPhotos;
 }

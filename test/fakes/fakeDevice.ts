@@ -1,3 +1,6 @@
+import { createFakeWallpaperPhotos, type FakeWallpaperPhotos } from './fakeWallpaperPhotos';
+import { createFakeSystemBars, type FakeSystemBars } from './fakeSystemBars';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import type { InstalledApp } from '../../app/domain/apps/installedApp';
 import type { DeviceLocale } from '../../app/domain/common/deviceLocale';
 import type { PermissionId } from '../../app/domain/permissions/permission';
@@ -30,6 +33,7 @@ export interface FakeDeviceOptions {
 export interface FakeDevice extends AppServices {
   clipboard: FakeClipboard;
   clock: FakeClock;
+  files: FakeFiles;
   foregroundWatcher: FakeForegroundWatcher;
   grayscale: FakeGrayscale;
   haptics: FakeHaptics;
@@ -39,8 +43,10 @@ export interface FakeDevice extends AppServices {
   localization: FakeLocalization;
   notifier: FakeNotifier;
   permissions: FakePermissions;
+  systemBars: FakeSystemBars;
   systemNavigation: FakeWindowManager;
   usageSource: FakeUsageSource;
+  wallpaperPhotos: FakeWallpaperPhotos;
   getOpenPickerDialog: FakeDateTimePicker['getOpenDialog'];
   /** Ends Tarn's process. Storage, alarms and notifications survive. */
   killProcess(): void;
@@ -67,6 +73,7 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
     clipboard: createFakeClipboard(),
     clock,
     DateTimePicker: dateTimePicker.Component,
+    files: createFakeFiles(),
     foregroundWatcher: createFakeForegroundWatcher(system),
     grayscale: createFakeGrayscale(system),
     haptics: createFakeHaptics(),
@@ -76,8 +83,10 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
     localization: createFakeLocalization(options.locale),
     notifier: createFakeNotifier(system),
     permissions,
+    systemBars: createFakeSystemBars(),
     systemNavigation: windowManager,
     usageSource: createFakeUsageSource(system),
+    wallpaperPhotos: createFakeWallpaperPhotos(),
     getOpenPickerDialog: dateTimePicker.getOpenDialog,
     killProcess: process.kill,
     reboot(offDurationMs = 0) {

@@ -1,11 +1,17 @@
+import { appearanceSettingsSchema, DEFAULT_APPEARANCE_SETTINGS } from '../appearance/appearanceSettings';
+import { DEFAULT_ONBOARDING_SETTINGS, onboardingSettingsSchema } from '../onboarding/onboardingSettings';
+import { DEFAULT_WALLPAPER_SETTINGS, wallpaperSettingsSchema } from '../wallpapers/wallpaperSettings';
 import { z } from 'zod';
 
 /** One-time suggestions. A dismissed one is not shown again. */
-const HINT_IDS = ['waterReminders', 'favorites'] as const;
+const HINT_IDS = ['waterReminders', 'favorites', 'homeGestures'] as const;
 
 export type HintId = (typeof HINT_IDS)[number];
 
 export const settingsSchema = z.object({
+ ...appearanceSettingsSchema.shape,
+ ...onboardingSettingsSchema.shape,
+ ...wallpaperSettingsSchema.shape,
   /** null follows the phone's setting. */
   use24h: z.boolean().nullable(),
   /** null follows the phone's locale. */
@@ -19,6 +25,9 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type VolumeUnit = NonNullable<Settings['volumeUnit']>;
 
 export const DEFAULT_SETTINGS: Settings = {
+ ...DEFAULT_APPEARANCE_SETTINGS,
+ ...DEFAULT_ONBOARDING_SETTINGS,
+ ...DEFAULT_WALLPAPER_SETTINGS,
   use24h: null,
   volumeUnit: null,
   widgets: { habits: true, tasks: true, focus: true },

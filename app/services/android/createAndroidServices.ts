@@ -1,3 +1,6 @@
+import { androidWallpaperPhotos } from './androidWallpaperPhotos';
+import { androidSystemBars } from './androidSystemBars';
+import { androidFiles } from './androidFiles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../AppServices';
 import { androidClipboard } from './androidClipboard';
@@ -19,6 +22,7 @@ export function createAndroidServices(): AppServices {
     clipboard: androidClipboard,
     clock: androidClock,
     DateTimePicker: AndroidDateTimePicker,
+    files: androidFiles,
     foregroundWatcher: androidForegroundWatcher,
     grayscale: androidGrayscale,
     haptics: androidHaptics,
@@ -28,7 +32,9 @@ export function createAndroidServices(): AppServices {
     localization: androidLocalization,
     notifier: androidNotifier,
     permissions: androidPermissions,
+    systemBars: androidSystemBars,
     systemNavigation: androidSystemNavigation,
     usageSource: androidUsageSource,
+    wallpaperPhotos: androidWallpaperPhotos,
   };
 }

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Header } from '../components/common/Header';
+import { Screen } from '../components/common/Screen';
+
+export function OnboardingScreen(): ReactElement {
+  return <Screen header={<Header title="Onboarding" />}>{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+import type { Files } from '../Files';
+
+export const androidFiles: Files = {};

@@ -1,0 +1,3 @@
+import type { SystemBars } from '../SystemBars';
+
+export const androidSystemBars: SystemBars = {};

@@ -1,0 +1,3 @@
+import type { WallpaperPhotos } from '../WallpaperPhotos';
+
+export const androidWallpaperPhotos: WallpaperPhotos = {};

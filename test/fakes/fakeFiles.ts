@@ -1,0 +1,7 @@
+import type { Files } from '../../app/services/Files';
+
+export type FakeFiles = Files;
+
+export function createFakeFiles(): FakeFiles {
+  return {};
+}
