@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { LakeWallpaper } from './LakeWallpaper';
+
+export function Wallpaper(): ReactElement {
+  return <LakeWallpaper />;
+}
