@@ -1,7 +1,50 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Header } from '../components/common/Header';
 import { Screen } from '../components/common/Screen';
+import { ScreenScrollView } from '../components/common/ScreenScrollView';
+import { SegmentedControl } from '../components/common/SegmentedControl';
+import { HomePreview } from '../components/customize/HomePreview';
+import { useMeasuredSize } from '../hooks/useMeasuredSize';
+import { SIZES, SPACING } from '../theme/tokens';
+
+const TABS = [
+  { value: 'theme', label: 'Theme' },
+  { value: 'color', label: 'Color' },
+  { value: 'font', label: 'Font' },
+  { value: 'clock', label: 'Clock' },
+  { value: 'wallpaper', label: 'Wallpaper' },
+] as const;
+
+type TabId = (typeof TABS)[number]['value'];
 
 export function CustomizeScreen(): ReactElement {
-  return <Screen header={<Header title="Customize" />}>{null}</Screen>;
+  const [tabId, setTabId] = useState<TabId>('theme');
+  const [screenSize, handleLayout] = useMeasuredSize();
+
+  return (
+    <Screen
+      header={<Header title="Customize" />}
+      background={<View onLayout={handleLayout} style={StyleSheet.absoluteFill} />}
+    >
+      <View style={styles.preview}>{screenSize && <HomePreview screenSize={screenSize} />}</View>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          accessibilityLabel="What to customize"
+          options={TABS}
+          selectedValue={tabId}
+          onSelect={setTabId}
+        />
+      </View>
+      <View style={styles.picker}>
+        <ScreenScrollView key={tabId}></ScreenScrollView>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  preview: { flex: 1 },
+  tabs: { paddingHorizontal: SIZES.gutter, paddingVertical: SPACING.md },
+  picker: { flex: 1 },
+});

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Screen } from '../components/common/Screen';
 import { HomeContent } from '../components/home/HomeContent';
 import { HomeToolbar } from '../components/home/HomeToolbar';
 import { LakeWallpaper } from '../components/wallpapers/LakeWallpaper';
-import { useSettings } from '../hooks/useSettings';
+import { useOpenCustomize } from '../hooks/home/useOpenCustomize';
 import { useSwipeGesture } from '../hooks/useSwipeGesture';
 import type { ScreenProps } from '../navigation/routes';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const isToolbarVisible = useSettings((settings) => settings.isToolbarVisible);
+  const openCustomize = useOpenCustomize();
   const swipeGesture = useSwipeGesture({
     up: () => navigation.navigate('Drawer'),
     left: () => navigation.navigate('Tasks'),
@@ -18,15 +18,20 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View collapsable={false} style={styles.gestureArea}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onLongPress={openCustomize}
+        style={styles.gestureArea}
+      >
         <Screen
           shouldAvoidKeyboard={false}
           background={<LakeWallpaper />}
-          toolbar={isToolbarVisible && <HomeToolbar />}
+          toolbar={<HomeToolbar />}
         >
           <HomeContent />
         </Screen>
-      </View>
+      </Pressable>
     </GestureDetector>
   );
 }

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSettings } from '../../hooks/useSettings';
 import { BUILT_IN_SCREENS } from '../../navigation/builtInScreens';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { FloatingToolbar } from '../common/FloatingToolbar';
 import { IconButton } from '../common/IconButton';
 
-export function HomeToolbar(): ReactElement {
+export function HomeToolbar(): ReactElement | null {
   const navigation = useAppNavigation();
+  const isVisible = useSettings((settings) => settings.isToolbarVisible);
+  if (!isVisible) {
+    return null;
+  }
   return (
     <FloatingToolbar>
       {BUILT_IN_SCREENS.map(({ route, icon }) => (
