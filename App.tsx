@@ -1,8 +1,3 @@
-import { OnboardingScreen } from './app/screens/OnboardingScreen';
-import { LicensesScreen } from './app/screens/LicensesScreen';
-import { AboutScreen } from './app/screens/AboutScreen';
-import { SettingsScreen } from './app/screens/SettingsScreen';
-import { CustomizeScreen } from './app/screens/CustomizeScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -15,9 +10,11 @@ import { AppNavigationContainer } from './app/navigation/AppNavigationContainer'
 import type { RouteParams } from './app/navigation/routes';
 import type { AppRuntime } from './app/runtime/createAppRuntime';
 import { RuntimeContext } from './app/runtime/runtimeContext';
+import { AboutScreen } from './app/screens/AboutScreen';
 import { AccessibilityDisclosureScreen } from './app/screens/AccessibilityDisclosureScreen';
 import { BlockedAppScreen } from './app/screens/BlockedAppScreen';
 import { BlockListScreen } from './app/screens/BlockListScreen';
+import { CustomizeScreen } from './app/screens/CustomizeScreen';
 import { DrawerScreen } from './app/screens/DrawerScreen';
 import { FocusScreen } from './app/screens/FocusScreen';
 import { GuideScreen } from './app/screens/GuideScreen';
@@ -28,7 +25,10 @@ import { HabitOrderScreen } from './app/screens/HabitOrderScreen';
 import { HabitsScreen } from './app/screens/HabitsScreen';
 import { HiddenAppsScreen } from './app/screens/HiddenAppsScreen';
 import { HomeScreen } from './app/screens/HomeScreen';
+import { LicensesScreen } from './app/screens/LicensesScreen';
+import { OnboardingScreen } from './app/screens/OnboardingScreen';
 import { RecoveryScreen } from './app/screens/RecoveryScreen';
+import { SettingsScreen } from './app/screens/SettingsScreen';
 import { TasksScreen } from './app/screens/TasksScreen';
 import { WellbeingScreen } from './app/screens/WellbeingScreen';
 
@@ -60,11 +60,11 @@ function AppStack(): ReactElement {
       <Stack.Screen name="Wellbeing" component={WellbeingScreen} />
       <Stack.Screen name="Guide" component={GuideScreen} />
       <Stack.Screen name="GuideTopic" component={GuideTopicScreen} />
-<Stack.Screen name="Customize" component={CustomizeScreen} />
-<Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-<Stack.Screen name="Licenses" component={LicensesScreen} />
-<Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="Customize" component={CustomizeScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
     </Stack.Navigator>
   );
 }

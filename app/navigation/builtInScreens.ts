@@ -4,6 +4,7 @@ export const BUILT_IN_SCREENS = [
   { route: 'Tasks', icon: 'checkmark-circle-outline' },
   { route: 'Focus', icon: 'timer-outline' },
   { route: 'Wellbeing', icon: 'stats-chart-outline' },
+  { route: 'Settings', icon: 'settings-outline' },
 ] as const;
 
 export type BuiltInScreen = (typeof BUILT_IN_SCREENS)[number];

@@ -1,11 +1,13 @@
 import type { InstalledApp } from '../../app/domain/apps/installedApp';
 import { PERMISSION_IDS, type PermissionId } from '../../app/domain/permissions/permission';
 import { getLocalDate } from '../../app/domain/time/calendar';
+import { SETTINGS_COLLECTION } from '../../app/storage/collections';
+import { createOnboardedSettings } from '../../test/fixtures/settings';
 import { MAX_APP_ENTRIES, MAX_APPS, SAMPLE_APP_ENTRIES, SAMPLE_APPS } from './sampleApps';
 import { SAMPLE_FOCUS_ENTRY } from './sampleFocus';
 import { createMaxHabitEntries, createSampleHabitEntries } from './sampleHabits';
 import { createMaxTaskEntries, createSampleTaskEntries } from './sampleTasks';
-import type { StoredEntry } from './storedEntry';
+import { createStoredEntry, type StoredEntry } from './storedEntry';
 
 export const SCENARIO_NAMES = ['firstLaunch', 'noUserData', 'sampleData', 'maxLimits'] as const;
 
@@ -16,7 +18,12 @@ export interface Scenario {
 }
 
 function createOnboardedScenario(apps: InstalledApp[], storedEntries: StoredEntry[]): Scenario {
-  return { apps, storedEntries, grantedPermissionIds: PERMISSION_IDS };
+  const settingsEntry = createStoredEntry(SETTINGS_COLLECTION, createOnboardedSettings());
+  return {
+    apps,
+    storedEntries: [settingsEntry, ...storedEntries],
+    grantedPermissionIds: PERMISSION_IDS,
+  };
 }
 
 export function createScenario(name: string, nowMs: number): Scenario {

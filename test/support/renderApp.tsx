@@ -1,7 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { SETTINGS_COLLECTION } from '../../app/storage/collections';
+import { decodeValue } from '../../app/storage/envelope';
 import type { FakeDevice } from '../fakes/fakeDevice';
-import { createTestDevice, startRuntime } from './testDevice';
+import { createOnboardedSettings } from '../fixtures/settings';
+import { createTestDevice, seedCollection, startRuntime } from './testDevice';
 
 type Role = Parameters<typeof screen.getByRole>[0];
 
@@ -15,8 +18,8 @@ export async function runAndSettle(action: () => unknown = () => {}) {
   });
 }
 
-/** Starts Tarn on `device` and renders its first screen. Calling it again restarts the process. */
-export async function renderApp(device: FakeDevice = createTestDevice()) {
+/** Starts Tarn with the storage of `device` untouched, so an empty one opens Onboarding. */
+export async function launchApp(device: FakeDevice = createTestDevice()) {
   if (!('isDetached' in screen)) {
     screen.unmount();
   }
@@ -24,6 +27,20 @@ export async function renderApp(device: FakeDevice = createTestDevice()) {
   render(<App runtime={runtime} />);
   await runAndSettle();
   return { device, runtime };
+}
+
+function seedFinishedOnboarding(device: FakeDevice) {
+  const rawValue = device.keyValueStorage.valuesByKey.get(SETTINGS_COLLECTION.key);
+  const stored = rawValue === undefined ? undefined : decodeValue(SETTINGS_COLLECTION, rawValue);
+  if (stored === undefined || stored.status === 'valid') {
+    seedCollection(device, SETTINGS_COLLECTION, createOnboardedSettings(stored?.data));
+  }
+}
+
+/** Starts Tarn on `device` at Home, with Onboarding done. Calling it again restarts the process. */
+export async function renderApp(device: FakeDevice = createTestDevice()) {
+  seedFinishedOnboarding(device);
+  return launchApp(device);
 }
 
 export async function pressControl(role: Role, name: string | RegExp) {
