@@ -5,6 +5,7 @@ import { Screen } from '../components/common/Screen';
 import { ScreenScrollView } from '../components/common/ScreenScrollView';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { HomePreview } from '../components/customize/HomePreview';
+import { WallpaperPicker } from '../components/wallpapers/WallpaperPicker';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { SIZES, SPACING } from '../theme/tokens';
 
@@ -29,7 +30,7 @@ export function CustomizeScreen(): ReactElement {
     >
       <View style={styles.preview}>{screenSize && <HomePreview screenSize={screenSize} />}</View>
       <View style={styles.tabs}>
-        <SegmentedControl
+        <SegmentedControl<TabId>
           accessibilityLabel="What to customize"
           options={TABS}
           selectedValue={tabId}
@@ -37,7 +38,9 @@ export function CustomizeScreen(): ReactElement {
         />
       </View>
       <View style={styles.picker}>
-        <ScreenScrollView key={tabId}></ScreenScrollView>
+        <ScreenScrollView key={tabId}>
+          {tabId === 'wallpaper' && <WallpaperPicker />}
+        </ScreenScrollView>
       </View>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Screen } from '../components/common/Screen';
 import { HomeContent } from '../components/home/HomeContent';
 import { HomeToolbar } from '../components/home/HomeToolbar';
-import { LakeWallpaper } from '../components/wallpapers/LakeWallpaper';
+import { Wallpaper } from '../components/wallpapers/Wallpaper';
 import { useOpenCustomize } from '../hooks/home/useOpenCustomize';
 import { useSwipeGesture } from '../hooks/useSwipeGesture';
 import type { ScreenProps } from '../navigation/routes';
@@ -26,7 +26,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       >
         <Screen
           shouldAvoidKeyboard={false}
-          background={<LakeWallpaper />}
+          background={<Wallpaper />}
           toolbar={<HomeToolbar />}
         >
           <HomeContent />

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/theme';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { HomeContent } from '../home/HomeContent';
 import { HomeToolbar } from '../home/HomeToolbar';
-import { LakeWallpaper } from '../wallpapers/LakeWallpaper';
+import { Wallpaper } from '../wallpapers/Wallpaper';
 
 /** Takes the copy of Home out of the accessibility tree and the focus order. */
 const INERT_PROPS = { 'aria-hidden': true, inert: true };
@@ -31,7 +31,7 @@ export const HomePreview = memo(function HomePreview({
       style={[styles.frame, { aspectRatio: screenSize.width / screenSize.height }]}
     >
       <View {...INERT_PROPS} style={[styles.home, screenSize, { transform: [{ scale }] }]}>
-        <LakeWallpaper />
+        <Wallpaper />
         <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <HomeContent />
           <View style={styles.toolbar}>
