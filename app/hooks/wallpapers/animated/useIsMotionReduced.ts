@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Follows the system setting. Reanimated reads it only at start, and a launcher runs for weeks. */
+export function useIsMotionReduced(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(useReducedMotion());
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isMotionReduced;
+}
