@@ -34,6 +34,13 @@ const DAY: SkyPalette = {
   cloud: '#FFFFFF',
   land: '#5E92AC',
 };
+const LOW_SUN: SkyPalette = {
+  zenith: '#92BAEE',
+  midSky: '#E6D6E2',
+  horizon: '#FFE3B0',
+  cloud: '#FFF4E4',
+  land: '#7789B0',
+};
 const SUNSET: SkyPalette = {
   zenith: '#ADA8DA',
   midSky: '#F2A9A0',
@@ -58,8 +65,10 @@ export const SKY_KEYFRAMES: readonly { minuteOfDay: number; palette: SkyPalette 
   { minuteOfDay: SUNRISE_MINUTE - TRANSITION_MINUTES, palette: NIGHT },
   { minuteOfDay: SUNRISE_MINUTE - 1, palette: DAWN },
   { minuteOfDay: SUNRISE_MINUTE, palette: SUNRISE },
+  { minuteOfDay: SUNRISE_MINUTE + TRANSITION_MINUTES / 2, palette: LOW_SUN },
   { minuteOfDay: SUNRISE_MINUTE + TRANSITION_MINUTES, palette: DAY },
   { minuteOfDay: SUNSET_MINUTE - TRANSITION_MINUTES, palette: DAY },
+  { minuteOfDay: SUNSET_MINUTE - TRANSITION_MINUTES / 2, palette: LOW_SUN },
   { minuteOfDay: SUNSET_MINUTE - 1, palette: SUNSET },
   { minuteOfDay: SUNSET_MINUTE, palette: DUSK },
   { minuteOfDay: SUNSET_MINUTE + TRANSITION_MINUTES, palette: NIGHT },

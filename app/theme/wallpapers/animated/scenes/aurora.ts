@@ -4,16 +4,16 @@ import { STAR_FUNCTIONS } from '../shaderLibrary/starFunctions';
 
 const SCENE = `
 const float3 ZENITH = float3(0.012, 0.02, 0.06);
-const float3 HORIZON = float3(0.035, 0.15, 0.2);
+const float3 HORIZON = float3(0.07, 0.27, 0.31);
 const float3 CURTAIN_GREEN = float3(0.1, 1.0, 0.52);
 const float3 CURTAIN_TEAL = float3(0.03, 0.5, 0.62);
 const float3 CURTAIN_VIOLET = float3(0.46, 0.14, 0.8);
 // Overlapping curtains approach this color, on which white text is still legible.
-const float3 MAX_CURTAIN_LIGHT = float3(0.6, 0.66, 0.62);
+const float3 MAX_CURTAIN_LIGHT = float3(0.66, 0.66, 0.62);
 const float3 FOREST = float3(0.008, 0.025, 0.04);
 const float3 WATER = float3(0.008, 0.03, 0.055);
 const MountainRange MOUNTAINS = MountainRange(
-  0.62, 0.21, float3(0.17, 0.33, 0.38), float3(0.04, 0.1, 0.16), float3(0.02, 0.07, 0.11));
+  2.08, 0.21, float3(0.06, 0.13, 0.2), float3(0.015, 0.04, 0.085), float3(0.03, 0.1, 0.15));
 
 // A curtain hangs above the line y = baseY + slope * x. seed makes each one move differently.
 float3 getCurtainLight(float2 point, float baseY, float slope, float seed) {
@@ -32,8 +32,8 @@ float3 getCurtainLight(float2 point, float baseY, float slope, float seed) {
     + 0.38 * getNoise(float2(74.0 * along - getScroll(0.7), getScroll(0.4)));
   float surge = 0.3 + getNoise(float2(3.0 * along - getScroll(0.14), 5)) + 0.25 * cos(foldAngle);
   float aboveEdge = max(altitude, 0.0);
-  float body = smoothstep(-0.02, 0.025, altitude + 0.02 * rays)
-    * exp(-aboveEdge / (0.05 + 0.17 * rays * rays)) * (0.9 + 0.9 * rays);
+  float body = smoothstep(-0.03, 0.045, altitude + 0.04 * rays)
+    * exp(-aboveEdge / (0.05 + 0.17 * rays * rays)) * (0.7 + 1.6 * rays);
 
   float3 light = mix(CURTAIN_GREEN, CURTAIN_TEAL, smoothstep(0.02, 0.3, altitude)) * body;
   light += CURTAIN_VIOLET * getGaussian(altitude - 0.22 - 0.16 * rays, 0.19) * (0.1 + 0.26 * rays);
@@ -42,10 +42,10 @@ float3 getCurtainLight(float2 point, float baseY, float slope, float seed) {
 }
 
 float3 drawSky(float2 point) {
-  float3 light = getCurtainLight(point, 0.6, 0.16, 1.2)
-    + 0.75 * getCurtainLight(point, 1.0, -0.34, 4.1)
-    + 0.5 * smoothstep(-0.5, 0.5, point.x) * getCurtainLight(point, 1.5, 0.6, 8.4);
-  float3 sky = mix(ZENITH, HORIZON, exp(-3.2 * (point.y - SHORE_Y)));
+  float3 light = getCurtainLight(point, 0.62, 0.1, 1.2)
+    + 0.6 * getCurtainLight(point, 1.06, -0.34, 4.1)
+    + 0.5 * smoothstep(-0.4, 0.5, point.x) * getCurtainLight(point, 1.64, 0.6, 8.4);
+  float3 sky = mix(ZENITH, HORIZON, exp(-3.0 * (point.y - SHORE_Y)));
   sky += getStarLight(point) + getMeteorLight(point);
   return mix(MAX_CURTAIN_LIGHT, sky, exp(-1.25 * light));
 }

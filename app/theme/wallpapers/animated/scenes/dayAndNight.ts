@@ -20,7 +20,7 @@ const float3 MOON_GLOW = float3(0.14, 0.17, 0.24);
 const float MOON_RADIUS = 0.036;
 // The moon is as light as the text at night, so it stays below Home's favorites.
 const float MOON_PEAK_Y = 0.54;
-const float RISE_Y = 0.37;
+const float RISE_Y = 0.345;
 
 float2 getArcPosition(float peakY) {
   return float2(0.76 * (arcProgress - 0.5), mix(RISE_Y, peakY, sin(0.5 * TAU * arcProgress)));

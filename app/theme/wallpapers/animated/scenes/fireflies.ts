@@ -2,7 +2,7 @@ import { composeShader } from '../shaderLibrary/composeShader';
 
 const SCENE = `
 const float3 CANOPY = float3(0.012, 0.045, 0.065);
-const float3 MIST = float3(0.09, 0.29, 0.28);
+const float3 MIST = float3(0.11, 0.35, 0.35);
 const float3 SILHOUETTE = float3(0.006, 0.025, 0.03);
 const float3 MOONLIGHT = float3(0.05, 0.11, 0.13);
 const float3 FIREFLY_CORE = float3(1.0, 0.98, 0.66);
@@ -68,16 +68,16 @@ float3 getFireflyLight(float2 point, float cellsPerUnit, float coreRadius) {
   float2 fastPhase = float2(getPhase(6.0), getPhase(4.5));
   float2 center = 0.5 + 0.2 * sin(slowPhase + TAU * random.yx) + 0.04 * sin(fastPhase + TAU * random.xy);
   float offset = distance(fract(grid), center);
-  float pulse = smoothstep(-1.2, 0.7, sin(getPhase(3.5 + 3.0 * random.y) + 40.0 * random.x));
-  float glow = 0.95 * exp(-15.0 * offset) * fadeOut(0.1, 0.26, offset);
+  float pulse = smoothstep(-1.1, 0.9, sin(getPhase(3.5 + 3.0 * random.y) + 40.0 * random.x));
+  float glow = 0.9 * exp(-12.0 * offset) * fadeOut(0.04, 0.26, offset);
   float core = getGaussian(offset / cellsPerUnit, max(coreRadius, pixelSize));
   return (mix(GREEN_GLOW, AMBER_GLOW, random.y) * glow + FIREFLY_CORE * core) * pulse;
 }
 
 float3 drawScene(float2 point) {
-  float3 color = drawForest(point) + 0.55 * getFireflyLight(point, 13.0, 0.002);
+  float3 color = drawForest(point) + 0.45 * getFireflyLight(point, 10.0, 0.002);
   color = mix(color, 2.0 * SILHOUETTE, getGrassCoverage(point, 47.0, 0.27, -0.3));
-  color += 0.85 * getFireflyLight(point, 6.0, 0.0036);
+  color += 0.85 * getFireflyLight(point, 5.0, 0.0036);
   color = mix(color, SILHOUETTE, getGrassCoverage(point, 29.0, 0.36, 0.35));
   return color + getFireflyLight(point, 3.0, 0.006);
 }

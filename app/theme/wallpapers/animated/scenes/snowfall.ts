@@ -13,7 +13,7 @@ const float3 CABIN_WALL = float3(0.13, 0.09, 0.13);
 const float3 LAMPLIGHT = float3(1.0, 0.72, 0.34);
 const float2 CABIN_POSITION = float2(0.2, 0.275);
 const MountainRange MOUNTAINS =
-  MountainRange(2.42, 0.36, float3(0.35, 0.44, 0.62), float3(0.17, 0.24, 0.41), HAZE);
+  MountainRange(1.58, 0.34, float3(0.42, 0.51, 0.69), float3(0.23, 0.31, 0.49), HAZE);
 
 float3 drawSnowbank(float3 background, float2 point, float crestY) {
   float depth = crestY - point.y;
@@ -43,7 +43,7 @@ float3 drawCabin(float3 color, float2 point) {
 }
 
 float3 drawLandscape(float3 color, float2 point) {
-  color = drawMountains(color, point, MOUNTAINS);
+  color = drawMountains(color, point * float2(0.6, 1), MOUNTAINS);
   float farY = 0.31 + 0.02 * sin(6.0 * point.x + 2.0);
   color = mix(color, FAR_FOREST, getForestCoverage(point - float2(0, farY), 0.07));
   float middleY = 0.275 + 0.016 * sin(5.0 * point.x + 0.4);
@@ -80,9 +80,9 @@ float3 drawScene(float2 point) {
   if (point.y < SHORE_Y + MOUNTAINS.height) {
     color = drawLandscape(color, point);
   }
-  color = mix(color, FLAKE, 0.3 * getFlakeCoverage(point, 27.0, 0.0016, 0.2));
-  color = mix(color, FLAKE, 0.52 * getFlakeCoverage(point, 13.0, 0.003, 0.3));
-  color = mix(color, FLAKE, 0.72 * getFlakeCoverage(point, 6.0, 0.0056, 0.45));
+  color = mix(color, FLAKE, 0.3 * getFlakeCoverage(point, 23.0, 0.0016, 0.2));
+  color = mix(color, FLAKE, 0.52 * getFlakeCoverage(point, 11.0, 0.0032, 0.3));
+  color = mix(color, FLAKE, 0.72 * getFlakeCoverage(point, 5.0, 0.006, 0.45));
   return mix(color, FLAKE, 0.24 * getFlakeCoverage(point, 3.0, 0.016, 0.8));
 }
 `;

@@ -11,8 +11,9 @@ const float3 SUN_CENTER = float3(1.0, 0.96, 0.74);
 const float3 SUN_LIMB = float3(1.0, 0.68, 0.22);
 const float3 CORONA = float3(1.0, 0.52, 0.16);
 const float3 RINGS = float3(0.88, 0.78, 0.6);
-const float2 SUN_POSITION = float2(-0.02, 0.52);
+const float2 SUN_POSITION = float2(-0.01, 0.52);
 const float SUN_RADIUS = 0.048;
+const float SYSTEM_RADIUS = 0.58;
 const float ORBIT_ROTATION = 0.55;
 const float2 ORBIT_SCALE = float2(1, 0.68);
 const int SATURN_INDEX = 5;
@@ -80,15 +81,6 @@ float3 drawSpace(float2 point) {
   return SPACE + nebula * band * (0.15 + 1.4 * clouds * clouds) + 0.85 * getStarLight(point);
 }
 
-const Planet MERCURY = Planet(0, 0.012, 0.112, 24.0, 2.7);
-const Planet VENUS = Planet(1, 0.019, 0.162, 40.0, 5.7);
-const Planet EARTH = Planet(2, 0.023, 0.222, 60.0, 4.1);
-const Planet MARS = Planet(3, 0.016, 0.278, 90.0, 2.45);
-const Planet JUPITER = Planet(4, 0.044, 0.355, 180.0, 5.05);
-const Planet SATURN = Planet(5, 0.035, 0.44, 300.0, 3.0);
-const Planet URANUS = Planet(6, 0.025, 0.5, 450.0, 5.5);
-const Planet NEPTUNE = Planet(7, 0.024, 0.55, 720.0, 2.3);
-
 float3 drawOrbit(float3 color, float2 point, Planet planet) {
   float offset = abs(length(point / ORBIT_SCALE) - planet.orbitRadius);
   return mix(color, ORBIT_LINE, 0.2 * fadeOut(0.0, 0.001 + pixelSize, offset));
@@ -97,19 +89,19 @@ float3 drawOrbit(float3 color, float2 point, Planet planet) {
 float3 drawScene(float2 point) {
   float2 fromSun = rotatePoint(point - SUN_POSITION, -ORBIT_ROTATION);
   float3 color = drawSun(drawSpace(point), fromSun);
-  if (length(fromSun / ORBIT_SCALE) > NEPTUNE.orbitRadius + 2.0 * NEPTUNE.radius) {
+  if (length(fromSun / ORBIT_SCALE) > SYSTEM_RADIUS) {
     return color;
   }
   // SkSL runtime effects have no array initializers.
   Planet planets[8];
-  planets[0] = MERCURY;
-  planets[1] = VENUS;
-  planets[2] = EARTH;
-  planets[3] = MARS;
-  planets[4] = JUPITER;
-  planets[5] = SATURN;
-  planets[6] = URANUS;
-  planets[7] = NEPTUNE;
+  planets[0] = Planet(0, 0.014, 0.112, 24.0, 2.7); // Mercury
+  planets[1] = Planet(1, 0.022, 0.162, 40.0, 6.0); // Venus
+  planets[2] = Planet(2, 0.026, 0.222, 60.0, 4.0); // Earth
+  planets[3] = Planet(3, 0.019, 0.278, 90.0, 2.45); // Mars
+  planets[4] = Planet(4, 0.05, 0.35, 180.0, 4.95); // Jupiter
+  planets[5] = Planet(5, 0.04, 0.425, 300.0, 3.15); // Saturn
+  planets[6] = Planet(6, 0.029, 0.48, 450.0, 5.45); // Uranus
+  planets[7] = Planet(7, 0.028, 0.52, 720.0, 2.4); // Neptune
   for (int index = 0; index < 8; index++) {
     color = drawOrbit(color, fromSun, planets[index]);
   }
