@@ -21,8 +21,8 @@ export type PhotoDimming = z.infer<typeof photoDimmingSchema>;
 export const DIMMING_OPACITIES: Record<PhotoDimming, number> = {
   off: 0,
   light: 0.3,
-  medium: 0.56,
-  strong: 0.75,
+  medium: 0.6,
+  strong: 0.8,
 };
 
 const ASSUMED_AVERAGE_COLOR = '#666666';

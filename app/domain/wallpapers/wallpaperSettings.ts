@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { photoDimmingSchema, wallpaperPhotoSchema } from './wallpaperPhoto';
 
-export const STATIC_WALLPAPER_IDS = ['lake', 'plain'] as const;
+export const STATIC_WALLPAPER_IDS = [
+  'lake',
+  'dunes',
+  'pines',
+  'coast',
+  'ginkgo',
+  'contours',
+  'silk',
+  'plain',
+] as const;
 export const ANIMATED_WALLPAPER_IDS = [
   'aurora',
   'snowfall',

@@ -8,13 +8,13 @@ import {
 import { useRuntime } from '../../runtime/runtimeContext';
 import { useSettings } from '../useSettings';
 
-interface StoredPhoto extends WallpaperPhoto {
+export interface StoredPhoto extends WallpaperPhoto {
   kind: 'photo';
   uri: string;
   dimming: PhotoDimming;
 }
 
-export type ResolvedWallpaper =
+type ResolvedWallpaper =
   | { kind: 'static'; id: StaticWallpaperId }
   | { kind: 'animated'; id: AnimatedWallpaperId }
   | StoredPhoto;

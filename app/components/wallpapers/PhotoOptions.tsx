@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../hooks/useSettings';
+import { usePhotoImport } from '../../hooks/wallpapers/usePhotoImport';
+import { useStoredPhoto } from '../../hooks/wallpapers/useWallpaper';
+import { useRuntime } from '../../runtime/runtimeContext';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { PhotoWallpaper } from './PhotoWallpaper';
+import { TILE_INSET, WallpaperTile } from './WallpaperTile';
+import { DIMMING_OPACITIES, photoDimmingSchema } from '../../domain/wallpapers/wallpaperPhoto';
+
+const DIMMING_OPTIONS = photoDimmingSchema.options.map((value) => ({
+  value,
+  label: value === 'off' ? 'Off' : `${Math.round(DIMMING_OPACITIES[value] * 100)}%`,
+}));
+
+/** The user's photo and its controls, as the content of a `WallpaperSection`. */
+export function PhotoOptions(): ReactElement {
+  const { changeSettings } = useRuntime().stores.settings;
+  const isSelected = useSettings((settings) => settings.wallpaper.kind === 'photo');
+  const photo = useStoredPhoto();
+  const { isImporting, importPhoto } = usePhotoImport();
+  const importButton = (
+    <Button
+      label={photo ? 'Change photo' : 'Choose a photo'}
+      icon="image-outline"
+      variant="secondary"
+      isCompact={photo !== null}
+      isDisabled={isImporting}
+      onPress={() => void importPhoto()}
+      style={styles.importButton}
+    />
+  );
+
+  if (photo === null) {
+    return <View style={styles.controls}>{importButton}</View>;
+  }
+  return (
+    <>
+      <WallpaperTile
+        name="Photo"
+        isSelected={isSelected}
+        onSelect={() => changeSettings({ wallpaper: { kind: 'photo' } })}
+      >
+        <PhotoWallpaper photo={photo} />
+      </WallpaperTile>
+      <View style={styles.controls}>
+        <AppText variant="caption" colorRole="secondaryText">
+          Dimming
+        </AppText>
+        <SegmentedControl
+          accessibilityLabel="Photo dimming"
+          options={DIMMING_OPTIONS}
+          selectedValue={photo.dimming}
+          onSelect={(photoDimming) =>
+            changeSettings({ wallpaper: { kind: 'photo' }, photoDimming })
+          }
+        />
+        {importButton}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, gap: SPACING.xs, paddingHorizontal: TILE_INSET },
+  importButton: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,1 @@
+export const DIMMING_COLOR = '#000000';

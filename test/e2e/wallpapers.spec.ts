@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+import { test } from './phone';
+import { choosePhoto, openWallpaperPicker } from './wallpapersPage';
+
+test('the wallpaper picker with a photo has no accessibility violations', async ({
+  phone,
+  page,
+}) => {
+  await phone.openScenario('noUserData');
+  await openWallpaperPicker(phone, page);
+
+  await choosePhoto(phone, page, 'assets/icon.png');
+
+  await expect(page.getByRole('radio', { name: 'Photo' })).toBeChecked();
+  expect(await phone.listAccessibilityViolations()).toEqual([]);
+});
