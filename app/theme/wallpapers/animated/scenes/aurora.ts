@@ -13,7 +13,7 @@ const float3 MAX_CURTAIN_LIGHT = float3(0.66, 0.66, 0.62);
 const float3 FOREST = float3(0.008, 0.025, 0.04);
 const float3 WATER = float3(0.008, 0.03, 0.055);
 const MountainRange MOUNTAINS = MountainRange(
-  2.08, 0.21, float3(0.06, 0.13, 0.2), float3(0.015, 0.04, 0.085), float3(0.03, 0.1, 0.15));
+  1.33, 0.22, float3(0.035, 0.09, 0.15), float3(0.015, 0.04, 0.085), float3(0.03, 0.1, 0.15));
 
 // A curtain hangs above the line y = baseY + slope * x. seed makes each one move differently.
 float3 getCurtainLight(float2 point, float baseY, float slope, float seed) {
@@ -52,7 +52,7 @@ float3 drawSky(float2 point) {
 
 float3 drawScene(float2 point) {
   float2 source = reflectInLake(point);
-  float3 color = drawMountains(drawSky(source), source, MOUNTAINS);
+  float3 color = drawMountains(drawSky(source), source * float2(0.8, 1), MOUNTAINS);
   float bankY = SHORE_Y - 0.022 + 0.2 * source.x * source.x;
   color = mix(color, FOREST, getForestCoverage(source - float2(0, bankY), 0.06));
   return mix(color, WATER, getCoverage(point.y - SHORE_Y) * (0.6 - point.y));

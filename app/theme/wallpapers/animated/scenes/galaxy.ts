@@ -33,11 +33,12 @@ float3 getDiskLight(float2 disk) {
 
   float3 tint = mix(CORE, INNER_ARM, smoothstep(0.05, 0.28, radius));
   tint = mix(tint, OUTER_ARM, smoothstep(0.18, 0.52, radius));
-  float3 light = tint * falloff * mix(0.9, 0.22 + arms * (0.9 + 1.5 * detail), outsideCore);
+  float3 light = tint * falloff * mix(0.9, 0.22 + arms * (1.25 + 1.3 * detail), outsideCore);
   light += EMISSION_NEBULA * 1.6 * falloff * arms * outsideCore * smoothstep(0.64, 0.86, detail);
 
-  float dustLane = smoothstep(0.62, 1.05, cos(armAngle + 1.15 + 1.7 * (detail - 0.5)));
-  light *= exp(-DUST_ABSORPTION * dustLane * outsideCore * (1.25 - detail));
+  float dustLane = smoothstep(0.1, 1.0, cos(armAngle + 0.95));
+  float filaments = 0.3 + 0.6 * fadeOut(0.0, 0.16, abs(detail - 0.45));
+  light *= exp(-DUST_ABSORPTION * dustLane * outsideCore * filaments);
 
   float starDensity = (0.08 + arms) * fadeOut(0.6, 1.0, radius);
   float3 stars = 0.7 * getStarLayer(disk, 105.0, 0.8, 0.0018) + 1.5 * getStarLayer(disk, 36.0, 0.5, 0.003);
