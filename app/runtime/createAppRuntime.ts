@@ -2,7 +2,8 @@ import { getMonthKey } from '../domain/time/calendar';
 import type { AppServices } from '../services/AppServices';
 import type { NotificationResponse } from '../services/Notifier';
 import { createDatabase } from '../storage/database';
-import { type AppStores, createAppStores, listCollectionStores } from '../stores/appStores';
+import { type AppStores, createAppStores, getCollectionStores } from '../stores/appStores';
+import { type DailySnapshot, startDailySnapshot } from './backup/dailySnapshot';
 import { createBlockingPolicySync } from './blocking/syncBlockingPolicy';
 import { createFocusAlarmSync } from './focus/syncFocusAlarm';
 import { watchFocusDeadline } from './focus/watchFocusDeadline';
@@ -20,6 +21,7 @@ export interface AppRuntime extends RuntimeDependencies {
   /** Resolves once the data for Home's first frame has been read. */
   ready: Promise<void>;
   syncHealth: SyncScheduler['health'];
+  dailySnapshot: DailySnapshot;
   /** Repeats every failed read, write and device sync. */
   retryFailures(): Promise<void>;
   /** Resolves once start-up, notification responses, queued writes and device syncs have finished. */
@@ -27,7 +29,7 @@ export interface AppRuntime extends RuntimeDependencies {
 }
 
 async function loadUnreadCollections(stores: AppStores): Promise<void> {
-  const unreadStores = listCollectionStores(stores).filter(
+  const unreadStores = Object.values(getCollectionStores(stores)).filter(
     (store) => store.getState().status !== 'ready',
   );
   await Promise.all(unreadStores.map((store) => store.load()));
@@ -63,6 +65,8 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     return stores.habitLogs.loadHistory();
   });
 
+  const dailySnapshot = startDailySnapshot(dependencies, startup);
+
   const resumeTask = createSerialTask(async () => {
     await ready;
     await stores.permissions.refresh();
@@ -79,6 +83,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   async function waitUntilIdle(): Promise<void> {
     await startup;
     await Promise.all([resumeTask.waitUntilIdle(), retryTask.waitUntilIdle(), ...pendingResponses]);
+    await dailySnapshot.waitUntilIdle();
     await syncScheduler.waitUntilIdle();
     await database.flush();
   }
@@ -104,6 +109,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     ...dependencies,
     ready,
     syncHealth: syncScheduler.health,
+    dailySnapshot,
     retryFailures: retryTask.requestRun,
     waitUntilIdle,
   };

@@ -7,6 +7,11 @@ import {
   type RenamedApp,
   renamedAppSchema,
 } from '../domain/apps/appPreferences';
+import {
+  DEFAULT_SNAPSHOT_RECORD,
+  type SnapshotRecord,
+  snapshotRecordSchema,
+} from '../domain/backup/snapshotRecord';
 import { type BellDismissal, bellDismissalSchema } from '../domain/bell/bellDismissal';
 import {
   DEFAULT_FOCUS_CONFIG,
@@ -34,79 +39,101 @@ import { type Task, taskSchema } from '../domain/tasks/task';
 import type { MonthKey } from '../domain/time/calendar';
 
 /** One stored value: its key, its schema, and what stands in when nothing usable is stored. */
-export interface Collection<Data> {
-  key: string;
+export interface Collection<Data, Key extends string = string> {
+  key: Key;
   schema: z.ZodType<Data>;
   defaultData: Data;
 }
 
 export const HABIT_LOG_KEY_PREFIX = 'habitLogs/';
 
-export const SETTINGS_COLLECTION: Collection<Settings> = {
+export const SETTINGS_COLLECTION: Collection<Settings, 'settings'> = {
   key: 'settings',
   schema: settingsSchema,
   defaultData: DEFAULT_SETTINGS,
 };
 
-export const HABITS_COLLECTION: Collection<Habit[]> = {
+export const HABITS_COLLECTION: Collection<Habit[], 'habits'> = {
   key: 'habits',
   schema: z.array(habitSchema),
   defaultData: [],
 };
 
-export const HANDLED_RESPONSES_COLLECTION: Collection<HandledResponse[]> = {
+export const HANDLED_RESPONSES_COLLECTION: Collection<HandledResponse[], 'handledResponses'> = {
   key: 'handledResponses',
   schema: z.array(handledResponseSchema),
   defaultData: [],
 };
 
-export const HIDDEN_APPS_COLLECTION: Collection<HiddenApp[]> = {
+export const HIDDEN_APPS_COLLECTION: Collection<HiddenApp[], 'hiddenApps'> = {
   key: 'hiddenApps',
   schema: z.array(hiddenAppSchema),
   defaultData: [],
 };
 
-export const FAVORITE_APPS_COLLECTION: Collection<AppReference[]> = {
+export const FAVORITE_APPS_COLLECTION: Collection<AppReference[], 'favoriteApps'> = {
   key: 'favoriteApps',
   schema: z.array(appReferenceSchema),
   defaultData: [],
 };
 
-export const RENAMED_APPS_COLLECTION: Collection<RenamedApp[]> = {
+export const RENAMED_APPS_COLLECTION: Collection<RenamedApp[], 'renamedApps'> = {
   key: 'renamedApps',
   schema: z.array(renamedAppSchema),
   defaultData: [],
 };
 
-export const TASKS_COLLECTION: Collection<Task[]> = {
+export const TASKS_COLLECTION: Collection<Task[], 'tasks'> = {
   key: 'tasks',
   schema: z.array(taskSchema),
   defaultData: [],
 };
 
-export const BELL_DISMISSALS_COLLECTION: Collection<BellDismissal[]> = {
+export const BELL_DISMISSALS_COLLECTION: Collection<BellDismissal[], 'bellDismissals'> = {
   key: 'bellDismissals',
   schema: z.array(bellDismissalSchema),
   defaultData: [],
 };
 
-export const FOCUS_CONFIG_COLLECTION: Collection<FocusConfig> = {
+export const FOCUS_CONFIG_COLLECTION: Collection<FocusConfig, 'focusConfig'> = {
   key: 'focusConfig',
   schema: focusConfigSchema,
   defaultData: DEFAULT_FOCUS_CONFIG,
 };
 
-export const FOCUS_SESSION_COLLECTION: Collection<FocusSession> = {
+export const FOCUS_SESSION_COLLECTION: Collection<FocusSession, 'focusSession'> = {
   key: 'focusSession',
   schema: focusSessionSchema,
   defaultData: IDLE_FOCUS_SESSION,
 };
 
-export const GRAYSCALE_SCHEDULE_COLLECTION: Collection<GrayscaleSchedule> = {
+export const GRAYSCALE_SCHEDULE_COLLECTION: Collection<GrayscaleSchedule, 'grayscaleSchedule'> = {
   key: 'grayscaleSchedule',
   schema: grayscaleScheduleSchema,
   defaultData: DEFAULT_GRAYSCALE_SCHEDULE,
 };
+
+export const SNAPSHOT_RECORD_COLLECTION: Collection<SnapshotRecord, 'snapshotRecord'> = {
+  key: 'snapshotRecord',
+  schema: snapshotRecordSchema,
+  defaultData: DEFAULT_SNAPSHOT_RECORD,
+};
+
+/** Every collection with a fixed key. Loading, backup, restore and reset derive from this list. */
+export const COLLECTIONS = [
+  SETTINGS_COLLECTION,
+  HABITS_COLLECTION,
+  HANDLED_RESPONSES_COLLECTION,
+  HIDDEN_APPS_COLLECTION,
+  FAVORITE_APPS_COLLECTION,
+  RENAMED_APPS_COLLECTION,
+  TASKS_COLLECTION,
+  BELL_DISMISSALS_COLLECTION,
+  FOCUS_CONFIG_COLLECTION,
+  FOCUS_SESSION_COLLECTION,
+  GRAYSCALE_SCHEDULE_COLLECTION,
+  SNAPSHOT_RECORD_COLLECTION,
+];
 
 export function getHabitLogCollection(month: MonthKey): Collection<MonthLog> {
   return { key: `${HABIT_LOG_KEY_PREFIX}${month}`, schema: monthLogSchema, defaultData: {} };

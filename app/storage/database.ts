@@ -3,6 +3,7 @@ import type { Clock } from '../services/Clock';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { Collection } from './collections';
 import { decodeValue, encodeValue } from './envelope';
+import { encodeStoredData, type StoredData } from './storedData';
 import { createWriteQueue, type WriteQueue } from './writeQueue';
 
 const RECOVERY_KEY_PREFIX = 'recovery/';
@@ -16,25 +17,43 @@ export interface StorageHealth {
   hasRecoveredValue: boolean;
 }
 
+const INITIAL_HEALTH: StorageHealth = {
+  readFailuresByKey: {},
+  hasWriteFailure: false,
+  hasRecoveredValue: false,
+};
+
 /** Typed, validated access to stored collections. Failures are reported through `health`. */
 export interface Database extends Pick<WriteQueue, 'runTransaction' | 'flush'> {
   health: StoreApi<StorageHealth>;
-  /** Resolves to null if the value could not be read. The caller must then not write its key. */
+  /**
+   * Resolves to null if the value could not be read; the caller must then not write its key. The
+   * caller discards the result if `getGeneration` has changed since the call.
+   */
   read<Data>(collection: Collection<Data>): Promise<Data | null>;
   /** Resolves to null if the keys could not be read. */
   listKeys(prefix: string): Promise<string[] | null>;
   write<Data>(collection: Collection<Data>, data: Data): void;
+  /**
+   * Stores `data` in one `multiSet`, then calls `onCommit`, drops the writes queued up to that point
+   * and hands `data` to the stores, all synchronously. On a rejection nothing has changed.
+   */
+  replaceAll(data: StoredData, onCommit: () => void): Promise<void>;
+  addReplacementListener(listener: (data: StoredData) => void): void;
+  /** Returns how many times `replaceAll` has succeeded in this process. */
+  getGeneration(): number;
+  /** Rejects on an I/O error. */
+  deleteRecoveryValues(): Promise<void>;
 }
 
 export function createDatabase(keyValueStorage: KeyValueStorage, clock: Clock): Database {
-  const health = createStore<StorageHealth>(() => ({
-    readFailuresByKey: {},
-    hasWriteFailure: false,
-    hasRecoveredValue: false,
-  }));
-  const { enqueue, runTransaction, flush } = createWriteQueue(keyValueStorage, (didSucceed) =>
+  const health = createStore<StorageHealth>(() => INITIAL_HEALTH);
+  const writeQueue = createWriteQueue(keyValueStorage, (didSucceed) =>
     health.setState({ hasWriteFailure: !didSucceed }),
   );
+  const { enqueue, runTransaction, flush } = writeQueue;
+  const replacementListeners: ((data: StoredData) => void)[] = [];
+  let generation = 0;
 
   function setReadFailure(key: string, failure: ReadFailure | undefined): void {
     const { [key]: previousFailure, ...otherFailures } = health.getState().readFailuresByKey;
@@ -61,10 +80,12 @@ export function createDatabase(keyValueStorage: KeyValueStorage, clock: Clock): 
   }
 
   async function read<Data>(collection: Collection<Data>): Promise<Data | null> {
-    let rawValue: string | null;
-    try {
-      rawValue = await keyValueStorage.getItem(collection.key);
-    } catch {
+    const readGeneration = generation;
+    const rawValue = await keyValueStorage.getItem(collection.key).catch(() => undefined);
+    if (generation !== readGeneration) {
+      return null;
+    }
+    if (rawValue === undefined) {
       setReadFailure(collection.key, 'ioError');
       return null;
     }
@@ -94,5 +115,36 @@ export function createDatabase(keyValueStorage: KeyValueStorage, clock: Clock): 
     }
   }
 
-  return { health, read, listKeys, write, runTransaction, flush };
+  function replaceAll(data: StoredData, onCommit: () => void): Promise<void> {
+    return writeQueue.runExclusive(async () => {
+      const storedKeys = await keyValueStorage.getAllKeys();
+      await keyValueStorage.multiSet(encodeStoredData(data, storedKeys));
+      onCommit();
+      writeQueue.discardQueuedValues();
+      generation += 1;
+      health.setState(INITIAL_HEALTH);
+      replacementListeners.forEach((listener) => listener(data));
+    });
+  }
+
+  async function deleteRecoveryValues(): Promise<void> {
+    const keys = await keyValueStorage.getAllKeys();
+    const recoveryKeys = keys.filter((key) => key.startsWith(RECOVERY_KEY_PREFIX));
+    if (recoveryKeys.length > 0) {
+      await keyValueStorage.multiRemove(recoveryKeys);
+    }
+  }
+
+  return {
+    health,
+    read,
+    listKeys,
+    write,
+    runTransaction,
+    flush,
+    replaceAll,
+    addReplacementListener: (listener) => void replacementListeners.push(listener),
+    getGeneration: () => generation,
+    deleteRecoveryValues,
+  };
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { Collection } from './collections';
 import { salvageData } from './salvageData';
 
-const SCHEMA_VERSION = 1;
+/** The version of both stored values and backup files. */
+export const SCHEMA_VERSION = 1;
 
 const envelopeSchema = z.object({ schemaVersion: z.int().min(1), data: z.unknown().optional() });
 

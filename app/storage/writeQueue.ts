@@ -7,6 +7,10 @@ export interface WriteQueue {
   runTransaction<Result>(mutate: () => Result): Result;
   /** Writes what is queued, failed writes included. Resolves to true if all of it is stored. */
   flush(): Promise<boolean>;
+  /** Runs `operation` after the write in flight. No other write starts until it has settled. */
+  runExclusive(operation: () => Promise<void>): Promise<void>;
+  /** Drops the values that are waiting to be written, failed writes included. */
+  discardQueuedValues(): void;
 }
 
 export function createWriteQueue(
@@ -59,5 +63,23 @@ export function createWriteQueue(
     runTransaction(() => queuedValues.set(key, value));
   }
 
-  return { enqueue, runTransaction, flush };
+  function resumeWriting(): Promise<boolean> {
+    activeFlush = null;
+    return flush();
+  }
+
+  async function runExclusive(operation: () => Promise<void>): Promise<void> {
+    while (activeFlush !== null) {
+      await activeFlush;
+    }
+    const result = operation();
+    activeFlush = result.then(resumeWriting, resumeWriting);
+    return result;
+  }
+
+  function discardQueuedValues(): void {
+    queuedValues.clear();
+  }
+
+  return { enqueue, runTransaction, flush, runExclusive, discardQueuedValues };
 }

@@ -1,8 +1,11 @@
+import type { SnapshotRecord } from '../domain/backup/snapshotRecord';
 import type { AppServices } from '../services/AppServices';
+import { SNAPSHOT_RECORD_COLLECTION } from '../storage/collections';
 import type { Database } from '../storage/database';
+import type { CollectionKey, StoredData } from '../storage/storedData';
 import { type AppListStores, createAppListStores } from './apps/appListStores';
 import { createBellDismissalsStore, type BellDismissalsStore } from './bellDismissalsStore';
-import type { LoadStatus } from './collectionStore';
+import { type CollectionStore, createCollectionStore } from './collectionStore';
 import { createFocusConfigStore, type FocusConfigStore } from './focus/focusConfigStore';
 import { createFocusSessionStore, type FocusSessionStore } from './focus/focusSessionStore';
 import { createGrayscaleStore, type GrayscaleStore } from './grayscaleStore';
@@ -25,14 +28,12 @@ export interface AppStores extends AppListStores, HabitStores {
   permissions: PermissionsStore;
   settings: SettingsStore;
   snackbar: SnackbarStore;
+  snapshotRecord: CollectionStore<SnapshotRecord>;
   system: SystemStore;
   tasks: TasksStore;
 }
 
-interface LoadableStore {
-  load(): Promise<void>;
-  getState(): { status: LoadStatus };
-}
+type CollectionStores = { [Key in CollectionKey]: CollectionStore<StoredData[Key]> };
 
 export function createAppStores(services: AppServices, database: Database): AppStores {
   const { clock } = services;
@@ -49,24 +50,26 @@ export function createAppStores(services: AppServices, database: Database): AppS
     permissions: createPermissionsStore(services.permissions),
     settings: createSettingsStore(database),
     snackbar: createSnackbarStore(services.clock),
+    snapshotRecord: createCollectionStore(database, SNAPSHOT_RECORD_COLLECTION),
     system: createSystemStore(services),
     tasks: createTasksStore(database, clock),
   };
 }
 
-/** Returns the stores that hold one storage key each. Habit logs have a key per month. */
-export function listCollectionStores(stores: AppStores): LoadableStore[] {
-  return [
-    stores.bellDismissals,
-    stores.favoriteApps,
-    stores.focusConfig,
-    stores.focusSession,
-    stores.grayscale,
-    stores.habits,
-    stores.handledResponses,
-    stores.hiddenApps,
-    stores.renamedApps,
-    stores.settings,
-    stores.tasks,
-  ];
+/** Returns the stores that hold one storage key each, by key. Habit logs have a key per month. */
+export function getCollectionStores(stores: AppStores): CollectionStores {
+  return {
+    bellDismissals: stores.bellDismissals,
+    favoriteApps: stores.favoriteApps,
+    focusConfig: stores.focusConfig,
+    focusSession: stores.focusSession,
+    grayscaleSchedule: stores.grayscale,
+    habits: stores.habits,
+    handledResponses: stores.handledResponses,
+    hiddenApps: stores.hiddenApps,
+    renamedApps: stores.renamedApps,
+    settings: stores.settings,
+    snapshotRecord: stores.snapshotRecord,
+    tasks: stores.tasks,
+  };
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Collection } from '../storage/collections';
 import type { Database } from '../storage/database';
+import { getCollectionData } from '../storage/storedData';
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
@@ -32,8 +33,11 @@ export function createCollectionStore<Data>(
   }));
 
   async function load(): Promise<void> {
+    const generation = database.getGeneration();
     const data = await database.read(collection);
-    setState(data === null ? { status: 'failed' } : { data, status: 'ready' });
+    if (generation === database.getGeneration()) {
+      setState(data === null ? { status: 'failed' } : { data, status: 'ready' });
+    }
   }
 
   function update(transform: (data: Data) => Data): boolean {
@@ -48,6 +52,10 @@ export function createCollectionStore<Data>(
     }
     return true;
   }
+
+  database.addReplacementListener((storedData) =>
+    setState({ data: getCollectionData(storedData, collection), status: 'ready' }),
+  );
 
   return { ...store, load, update };
 }

@@ -37,9 +37,13 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
 
   /** Reads `months` and publishes them in one state change, so subscribers recompute once. */
   async function readMonths(months: MonthKey[]): Promise<void> {
+    const generation = database.getGeneration();
     const loadedLogs: LogsByMonth = {};
     for (const month of months) {
       const monthLog = await database.read(getHabitLogCollection(month));
+      if (generation !== database.getGeneration()) {
+        return;
+      }
       if (monthLog === null) {
         failedMonths.add(month);
       } else {
@@ -63,10 +67,13 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
   }
 
   async function loadHistory(): Promise<void> {
+    const generation = database.getGeneration();
     const keys = await database.listKeys(HABIT_LOG_KEY_PREFIX);
     const storedMonths = (keys ?? []).map((key) => key.slice(HABIT_LOG_KEY_PREFIX.length));
     const didLoadMonths = await loadMonths(storedMonths);
-    setState({ historyStatus: keys !== null && didLoadMonths ? 'ready' : 'failed' });
+    if (generation === database.getGeneration()) {
+      setState({ historyStatus: keys !== null && didLoadMonths ? 'ready' : 'failed' });
+    }
   }
 
   async function retryHistory(): Promise<void> {
@@ -89,6 +96,19 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
     }
     return true;
   }
+
+  /** A month that was requested earlier counts as loaded, and is empty unless `newLogs` has it. */
+  function replaceLogs(newLogs: LogsByMonth): void {
+    const logsByMonth: LogsByMonth = {};
+    for (const month of [...loadsByMonth.keys(), ...Object.keys(newLogs)]) {
+      logsByMonth[month] = newLogs[month] ?? {};
+      loadsByMonth.set(month, Promise.resolve(true));
+    }
+    failedMonths.clear();
+    setState({ logsByMonth, historyStatus: 'ready' });
+  }
+
+  database.addReplacementListener(({ habitLogs }) => replaceLogs(habitLogs));
 
   return {
     ...store,
