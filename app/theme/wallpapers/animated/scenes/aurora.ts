@@ -42,7 +42,7 @@ float3 getCurtainLight(float2 point, float baseY, float slope, float seed) {
 }
 
 float3 drawSky(float2 point) {
-  float3 light = getCurtainLight(point, 0.62, 0.1, 1.2)
+  float3 light = getCurtainLight(point, 0.56, 0.1, 1.2)
     + 0.6 * getCurtainLight(point, 1.06, -0.34, 4.1)
     + 0.5 * smoothstep(-0.4, 0.5, point.x) * getCurtainLight(point, 1.64, 0.6, 8.4);
   float3 sky = mix(ZENITH, HORIZON, exp(-3.0 * (point.y - SHORE_Y)));
