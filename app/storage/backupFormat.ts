@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { monthLogSchema } from '../domain/habits/habitLog';
-import { monthKeySchema, timestampSchema, toTimestamp } from '../domain/time/calendar';
+import { createHistorySchema } from '../domain/backup/historySchema';
+import { timestampSchema, toTimestamp } from '../domain/time/calendar';
 import { COLLECTIONS } from './collections';
 import { SCHEMA_VERSION } from './envelope';
 import type { StoredData } from './storedData';
@@ -30,15 +30,13 @@ export const backupHeaderSchema = z.object({
   schemaVersion: z.int().min(1),
 });
 
-const backupDataSchema: z.ZodType = z.object({
-  ...Object.fromEntries(BACKUP_COLLECTIONS.map(({ key, schema }) => [key, schema])),
-  habitLogs: z.record(monthKeySchema, monthLogSchema),
-});
-
-export const backupSchema: z.ZodType<Backup> = z.object({
-  createdAt: timestampSchema,
-  data: backupDataSchema as z.ZodType<BackupData>,
-});
+export function createBackupSchema(): z.ZodType<Backup> {
+  const dataSchema: z.ZodType = z.object({
+    ...Object.fromEntries(BACKUP_COLLECTIONS.map(({ key, schema }) => [key, schema])),
+    habitLogs: createHistorySchema(),
+  });
+  return z.object({ createdAt: timestampSchema, data: dataSchema as z.ZodType<BackupData> });
+}
 
 /** Escapes any `REPLACEMENT_CHARACTER` in user text, so that a literal one proves a wrong encoding. */
 export function serializeBackup(data: BackupData, nowMs: number): string {

@@ -5,7 +5,7 @@ import {
   type Backup,
   type BackupData,
   backupHeaderSchema,
-  backupSchema,
+  createBackupSchema,
   REPLACEMENT_CHARACTER,
 } from './backupFormat';
 import { exceedsByteLimit } from './byteLimit';
@@ -42,7 +42,7 @@ function checkValueSizes(data: BackupData): BackupRefusal | undefined {
 }
 
 function validateContent(json: unknown): ParseResult {
-  const result = backupSchema.safeParse(json);
+  const result = createBackupSchema().safeParse(json);
   if (!result.success) {
     const path = result.error.issues[0]?.path ?? [];
     return createBackupRefusal('invalidValue', `${describePath(path)}.`);

@@ -19,6 +19,7 @@ const MESSAGES_BY_REASON = {
   duplicateReminder: 'This backup lists the same reminder twice for a habit:',
   builtInHabit: 'This backup has a habit that conflicts with the built-in water habit:',
   misplacedLogDate: 'This backup has habit history filed under the wrong month:',
+  dateOutOfRange: 'This backup has habit history before 1900 or after 2199:',
   countLimit: 'This backup has a count above 9,999 in its habit history:',
   dataNotLoaded: 'Some of your data could not be loaded, so the file would be incomplete.',
   oversizedData: 'Your data is larger than 20 MB, the most that a backup can hold.',

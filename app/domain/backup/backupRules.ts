@@ -9,6 +9,9 @@ import { getExceededLimitMessage } from '../tasks/taskLimits';
 import type { MonthKey } from '../time/calendar';
 import { type BackupRefusal, createBackupRefusal } from './backupRefusal';
 
+/** Statistics and the CSV export visit every day, so a mistyped year would stall them. */
+const SUPPORTED_YEAR_PATTERN = /^(19|20|21)/;
+
 interface CheckedData {
   habits: Habit[];
   habitLogs: LogsByMonth;
@@ -67,6 +70,12 @@ function checkLogs(habitLogs: LogsByMonth): BackupRefusal | undefined {
     .find(Boolean);
 }
 
+function checkYears({ habits, habitLogs }: CheckedData): BackupRefusal | undefined {
+  const dateKeys = [...habits.map((habit) => habit.startDate), ...Object.keys(habitLogs)];
+  const invalidKey = dateKeys.find((key) => !SUPPORTED_YEAR_PATTERN.test(key));
+  return invalidKey ? createBackupRefusal('dateOutOfRange', `${invalidKey}.`) : undefined;
+}
+
 function checkTasks(tasks: Task[]): BackupRefusal | undefined {
   const limitMessage = getExceededLimitMessage(tasks);
   if (limitMessage !== null) {
@@ -81,5 +90,10 @@ export function findRuleViolation(data: CheckedData): BackupRefusal | undefined 
   if (data.favoriteApps.length > MAX_FAVORITE_COUNT) {
     return createBackupRefusal('favoriteLimit');
   }
-  return checkHabits(data.habits) ?? checkTasks(data.tasks) ?? checkLogs(data.habitLogs);
+  return (
+    checkHabits(data.habits) ??
+    checkTasks(data.tasks) ??
+    checkYears(data) ??
+    checkLogs(data.habitLogs)
+  );
 }
