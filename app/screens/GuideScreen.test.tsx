@@ -1,5 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, pressButton, pressControl, renderApp } from '../../test/support/renderApp';
+import { GUIDE_TOPICS } from '../domain/guide/guideTopic';
+
+const QUERIES_BY_ROUTE = {
+  Home: () => screen.getByRole('button', { name: 'Apps' }),
+  Drawer: () => screen.getByLabelText('Search apps'),
+  HiddenApps: () => screen.getByText('No hidden apps'),
+  AccessibilityDisclosure: () => screen.getByText('The service is on'),
+};
+
+function getScreenElement(routeName) {
+  return QUERIES_BY_ROUTE[routeName]?.() ?? screen.getByRole('heading', { name: routeName });
+}
 
 async function openTopicFromRefusal() {
   const { device } = await renderApp();
@@ -28,6 +40,21 @@ describe('a topic', () => {
 
     expect(screen.getByRole('switch', { name: 'Schedule' })).toBeOnTheScreen();
   });
+
+  it.each(Object.values(GUIDE_TOPICS))(
+    'opens $featureLink.routeName from "$title"',
+    async ({ summary, featureLink }) => {
+      await renderApp();
+      await pressButton('Settings');
+      await pressButton('Guide');
+      await pressButton(summary);
+
+      await pressButton(featureLink.label);
+
+      expect(getScreenElement(featureLink.routeName)).toBeOnTheScreen();
+      expect(screen.queryByRole('heading', { name: 'Guide' })).toBeNull();
+    },
+  );
 
   it('omits "All topics" when opened from the list', async () => {
     await openList();

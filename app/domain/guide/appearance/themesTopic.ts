@@ -1,0 +1,23 @@
+import type { GuideTopic } from '../guideContent';
+
+export const THEMES_TOPIC: GuideTopic = {
+  title: 'Themes and color',
+  summary: 'Light, dark, or matched to your wallpaper.',
+  featureLink: { label: 'Open Customize', routeName: 'Customize' },
+  blocks: [
+    {
+      kind: 'paragraph',
+      text: 'Touch and hold an empty spot on Home to open Customize. The preview shows each change, and it is saved right away.',
+    },
+    { kind: 'subheading', text: 'Theme' },
+    {
+      kind: 'paragraph',
+      text: 'A theme colors every screen in Tarn. Auto takes its accent color from your wallpaper. If the wallpaper can’t be read, it uses your own accent color.',
+    },
+    { kind: 'subheading', text: 'Color' },
+    {
+      kind: 'paragraph',
+      text: 'One accent color applies to the clock and every widget. If it would be hard to read, Tarn makes it a little lighter or darker.',
+    },
+  ],
+};
