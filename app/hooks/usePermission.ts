@@ -3,7 +3,7 @@ import type { PermissionId } from '../domain/permissions/permission';
 import { useRuntime } from '../runtime/runtimeContext';
 import type { SystemSettingsScreen } from '../services/Permissions';
 
-interface PermissionControl {
+export interface PermissionControl {
   isGranted: boolean;
   requestPermission(): Promise<void>;
 }

@@ -4,7 +4,14 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
 import { useRuntime } from '../runtime/runtimeContext';
 import { useTheme } from '../theme/theme';
 import type { RouteParams } from './routes';
@@ -37,7 +44,8 @@ export function AppNavigationContainer({ children }: PropsWithChildren): ReactEl
   }, [navigationRef, stores]);
 
   useEffect(() => stores.launchRequest.subscribe(showPendingRequest), [stores, showPendingRequest]);
-  useEffect(
+  // The newest Back handler runs first. A layout effect subscribes this one before any screen's.
+  useLayoutEffect(
     () => services.systemNavigation.subscribeToBackPress(handleBackPress),
     [services, handleBackPress],
   );

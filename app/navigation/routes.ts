@@ -25,6 +25,7 @@ export type RouteParams = {
   About: undefined;
   Licenses: undefined;
   Onboarding: undefined;
+  OnboardingReview: undefined;
   Guide: undefined;
   GuideTopic: { topicId: GuideTopicId };
 };

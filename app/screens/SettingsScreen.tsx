@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { DataSection } from '../components/backup/DataSection';
 import { Header } from '../components/common/Header';
 import { ListCard } from '../components/common/ListCard';
 import { ListRow } from '../components/common/ListRow';
 import { Screen } from '../components/common/Screen';
 import { ScreenScrollView } from '../components/common/ScreenScrollView';
+import { AppSection } from '../components/settings/AppSection';
 import { HomeSection } from '../components/settings/HomeSection';
+import { PermissionsSection } from '../components/settings/PermissionsSection';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -26,6 +29,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </ListCard>
         <HomeSection />
+        <PermissionsSection />
+        <DataSection />
+        <AppSection />
       </ScreenScrollView>
     </Screen>
   );

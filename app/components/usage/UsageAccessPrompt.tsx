@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useUsageAccessRequest } from '../../hooks/usage/useUsageAccessRequest';
+import { usePermissionRequest } from '../../hooks/permissions/usePermissionRequest';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { RestrictedSettingsHelp } from '../permissions/RestrictedSettingsHelp';
 
 export function UsageAccessPrompt(): ReactElement {
-  const { hasRequestFailed, requestAccess } = useUsageAccessRequest();
+  const { hasFailed, requestPermission } = usePermissionRequest('usageAccess');
   return (
     <>
       <Card>
@@ -16,11 +16,11 @@ export function UsageAccessPrompt(): ReactElement {
           action={{
             label: 'Grant',
             accessibilityLabel: 'Grant usage access',
-            onPress: requestAccess,
+            onPress: requestPermission,
           }}
         />
       </Card>
-      {hasRequestFailed && <RestrictedSettingsHelp />}
+      {hasFailed && <RestrictedSettingsHelp />}
     </>
   );
 }

@@ -17,3 +17,7 @@ export const PERMISSION_NAMES: Record<PermissionId, string> = {
   accessibility: 'Accessibility',
   grayscale: 'Grayscale',
 };
+
+export function isPermissionOptional(permissionId: PermissionId): boolean {
+  return permissionId === 'accessibility' || permissionId === 'grayscale';
+}
