@@ -63,6 +63,6 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  illustration: { height: 220 },
+  illustration: { aspectRatio: 1.15 },
   name: { marginTop: SPACING.xs },
 });

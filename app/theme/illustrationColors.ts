@@ -1,6 +1,8 @@
 import { colord } from 'colord';
 
 const DAY_SCENE_COLORS = {
+  backdropTop: '#FAF0E4',
+  backdropBottom: '#F6D9BB',
   skyTop: '#FBEFE0',
   skyBottom: '#F5BE8E',
   orb: '#FFF9EE',
@@ -16,6 +18,8 @@ const DAY_SCENE_COLORS = {
 export type SceneColors = typeof DAY_SCENE_COLORS;
 
 const NIGHT_SCENE_COLORS: SceneColors = {
+  backdropTop: '#161C3C',
+  backdropBottom: '#403762',
   skyTop: '#0E1533',
   skyBottom: '#8A5468',
   orb: '#FBE3B4',

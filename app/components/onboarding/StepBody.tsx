@@ -57,5 +57,10 @@ export function StepBody({ stepId, status }: StepBodyProps): ReactElement {
 
 const styles = StyleSheet.create({
   text: { gap: SPACING.sm, marginTop: SPACING.xs },
-  permissionName: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  permissionName: {
+    minHeight: SPACING.xl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
 });

@@ -35,7 +35,7 @@ export function StepFooter(props: StepFooterProps): ReactElement {
   const { grantedMessage, failedMessage } = STEP_CONTENT[stepId];
   const isGranted = status === 'granted';
   return (
-    <>
+    <View style={styles.footer}>
       <View aria-live="polite">
         {(isGranted || status === 'failed') && (
           <Card variant="surface" style={styles.status}>
@@ -50,11 +50,12 @@ export function StepFooter(props: StepFooterProps): ReactElement {
         )}
       </View>
       <Footer {...getButtons(props)} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SPACING.sm },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

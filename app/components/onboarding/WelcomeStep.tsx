@@ -16,8 +16,13 @@ const STATEMENTS: Statement[] = [
 ];
 
 export function WelcomeStep({ onStart }: { onStart(): void }): ReactElement {
+  const footer = (
+    <View style={styles.footer}>
+      <Footer primary={{ label: 'Get started', onPress: onStart }} />
+    </View>
+  );
   return (
-    <Screen footer={<Footer primary={{ label: 'Get started', onPress: onStart }} />}>
+    <Screen footer={footer}>
       <StepScrollView>
         <LakeIllustration style={styles.illustration} />
         <View style={styles.text}>
@@ -40,5 +45,6 @@ export function WelcomeStep({ onStart }: { onStart(): void }): ReactElement {
 const styles = StyleSheet.create({
   illustration: { flexGrow: 1, marginTop: SPACING.lg },
   text: { gap: SPACING.sm, marginTop: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.sm },
   statements: { marginBottom: SPACING.md },
 });

@@ -22,7 +22,7 @@ interface StepContent {
 export const STEP_CONTENT: Record<PermissionId, StepContent> = {
   homeRole: {
     Illustration: HomeIllustration,
-    title: 'Make Tarn your home screen',
+    title: 'Make Tarn your home\u00a0screen',
     reason: 'As your default home app, Tarn is what you see whenever you go Home.',
     statements: [
       { icon: 'apps-outline', text: 'All your apps are one swipe away' },
@@ -46,7 +46,7 @@ export const STEP_CONTENT: Record<PermissionId, StepContent> = {
   },
   exactAlarms: {
     Illustration: AlarmIllustration,
-    title: 'Be reminded right on time',
+    title: 'Be reminded right\u00a0on\u00a0time',
     reason: 'Without exact alarms, Android may hold a reminder back to save battery.',
     statements: [
       { icon: 'alarm-outline', text: 'Reminders arrive on the minute' },

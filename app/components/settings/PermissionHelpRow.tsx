@@ -19,7 +19,7 @@ export function PermissionHelpRow(): ReactElement {
       {isSheetOpen && (
         <Sheet
           title={TITLE}
-          subtitle="Try to turn it on once first. Android offers the way through only after it has refused."
+          subtitle="These steps work after you have tried once and Android has refused."
           onClose={() => setIsSheetOpen(false)}
         >
           <RestrictedSettingsHelp />

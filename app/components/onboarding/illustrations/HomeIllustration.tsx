@@ -20,7 +20,7 @@ export function HomeIllustration(): ReactElement {
       </Defs>
       <ConcentricCircles />
       <G clipPath={`url(#${clipId})`}>
-        <G transform="translate(48 18) scale(0.68)">
+        <G transform="translate(34 18) scale(0.68)">
           <LakeScene hasSkyDetails={false} />
         </G>
       </G>

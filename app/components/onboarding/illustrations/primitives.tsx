@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Rect, Text, type TextProps } from 'react-native-svg';
+import { getSceneColors } from '../../../theme/illustrationColors';
 import type { ColorRole } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/theme';
 import { RADII } from '../../../theme/tokens';
@@ -16,15 +17,15 @@ interface SvgCardProps {
 }
 
 export function SvgCard({ radius = RADII.card, ...bounds }: SvgCardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <>
       <Rect
         {...bounds}
         y={bounds.y + SHADOW_OFFSET}
         rx={radius}
-        fill={colors.accent}
-        opacity={0.12}
+        fill={getSceneColors(isDark).shore}
+        opacity={0.08}
       />
       <Rect {...bounds} rx={radius} fill={colors.card} stroke={colors.border} />
     </>
@@ -50,9 +51,9 @@ export function SvgLabel({
 
 /** Translucent discs around the center of the frame. */
 export function ConcentricCircles(): ReactElement {
-  const { colors } = useTheme();
+  const { isDark } = useTheme();
   return (
-    <G fill={colors.accent} fillOpacity={0.06}>
+    <G fill={getSceneColors(isDark).orb} fillOpacity={isDark ? 0.06 : 0.45}>
       <Circle cx={182} cy={134} r={124} />
       <Circle cx={182} cy={134} r={98} />
     </G>
