@@ -10,7 +10,7 @@ const float3 OUTER_ARM = float3(0.3, 0.5, 1.0);
 const float3 EMISSION_NEBULA = float3(1.0, 0.26, 0.52);
 // Dust absorbs more blue than red, which turns its thin edges brown.
 const float3 DUST_ABSORPTION = float3(1.2, 1.6, 1.9);
-const float2 CORE_POSITION = float2(-0.04, 0.52);
+const float2 CORE_POSITION = float2(-0.07, 0.5);
 const float DISK_ROTATION = 0.55;
 const float2 DISK_RADII = float2(0.8, 0.5);
 const float ARM_WINDING = 7.6;
