@@ -5,7 +5,7 @@ import { COLLECTIONS } from './collections';
 import { SCHEMA_VERSION } from './envelope';
 import type { StoredData } from './storedData';
 
-const FORMAT_NAME = 'tarn-backup';
+export const FORMAT_NAME = 'tarn-backup';
 
 /** The collections that describe one phone. A backup holds every other one. */
 const DEVICE_KEYS = ['focusSession', 'snapshotRecord'] as const;

@@ -36,7 +36,9 @@ describe('parseBackup', () => {
 
   it.each([
     ['no content', '', 'emptyFile'],
-    ['its end cut off', TEXT.slice(0, -40), 'truncatedFile'],
+    ['its end cut off', TEXT.slice(0, -40), 'damagedFile'],
+    ['a note above the backup', `My backup\n${TEXT}`, 'damagedFile'],
+    ['a damaged version', '{"format":"tarn-backup","schemaVersion":null}', 'invalidValue'],
     ['CSV rows', 'date,habit,count', 'foreignFile'],
     ['the JSON of another app', '{"schemaVersion":1,"tasks":[]}', 'foreignFile'],
     ['a JSON null', 'null', 'foreignFile'],

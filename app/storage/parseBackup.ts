@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { type BackupRefusal, createBackupRefusal } from '../domain/backup/backupRefusal';
 import { findRuleViolation } from '../domain/backup/backupRules';
 import { ensureWaterHabit } from '../domain/habits/waterHabit';
@@ -6,6 +7,7 @@ import {
   type BackupData,
   backupHeaderSchema,
   createBackupSchema,
+  FORMAT_NAME,
   REPLACEMENT_CHARACTER,
 } from './backupFormat';
 import { exceedsByteLimit } from './byteLimit';
@@ -17,22 +19,27 @@ const MAX_VALUE_BYTES = 2_000_000;
 
 export type ParseResult = { status: 'valid'; backup: Backup } | BackupRefusal;
 
+function hasFormatName(text: string): boolean {
+  return text.includes(`"${FORMAT_NAME}"`);
+}
+
 function getSyntaxFailureReason(text: string): BackupRefusal['reason'] {
   if (text === '') {
     return 'emptyFile';
   }
-  if (text.startsWith('{')) {
-    return 'truncatedFile';
+  if (text.startsWith('{') || hasFormatName(text)) {
+    return 'damagedFile';
   }
   return text.includes(REPLACEMENT_CHARACTER) ? 'wrongEncoding' : 'foreignFile';
 }
 
-/** Returns a location such as "habits › item 2 › name". */
-function describePath(path: PropertyKey[]): string {
-  return path
+/** Names the location of the first issue, such as "habits › item 2 › name". */
+function createSchemaRefusal({ issues }: z.ZodError): BackupRefusal {
+  const location = (issues[0]?.path ?? [])
     .filter((segment) => segment !== 'data')
     .map((segment) => (typeof segment === 'number' ? `item ${segment + 1}` : String(segment)))
     .join(' › ');
+  return createBackupRefusal('invalidValue', `${location}.`);
 }
 
 function checkValueSizes(data: BackupData): BackupRefusal | undefined {
@@ -44,8 +51,7 @@ function checkValueSizes(data: BackupData): BackupRefusal | undefined {
 function validateContent(json: unknown): ParseResult {
   const result = createBackupSchema().safeParse(json);
   if (!result.success) {
-    const path = result.error.issues[0]?.path ?? [];
-    return createBackupRefusal('invalidValue', `${describePath(path)}.`);
+    return createSchemaRefusal(result.error);
   }
   const { createdAt, data: fileData } = result.data;
   const data = { ...fileData, habits: ensureWaterHabit(fileData.habits, Date.parse(createdAt)) };
@@ -65,7 +71,9 @@ export function parseBackup(fileText: string): ParseResult {
   }
   const header = backupHeaderSchema.safeParse(json);
   if (!header.success) {
-    return createBackupRefusal('foreignFile');
+    return hasFormatName(text)
+      ? createSchemaRefusal(header.error)
+      : createBackupRefusal('foreignFile');
   }
   if (header.data.schemaVersion > SCHEMA_VERSION) {
     return createBackupRefusal('newerVersion');

@@ -2,7 +2,7 @@ export const MAX_BACKUP_BYTES = 20_000_000;
 
 const MESSAGES_BY_REASON = {
   emptyFile: 'This file is empty. Try copying the backup again.',
-  truncatedFile: 'This file is incomplete or damaged. Try copying the backup again.',
+  damagedFile: 'This file is incomplete or damaged. Try copying the backup again.',
   foreignFile: 'This file is not a Tarn backup. Look for a name that starts with “tarn-backup”.',
   wrongEncoding: 'This file is not a Tarn backup, or was saved again in a format other than UTF-8.',
   newerVersion: 'This backup is from a newer version of Tarn. Update Tarn to restore it.',
