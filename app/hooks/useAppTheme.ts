@@ -2,14 +2,25 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { DEFAULT_FONT_ASSETS, DEFAULT_FONT_FAMILIES } from '../theme/fonts';
-import { DARK_PALETTE, LIGHT_PALETTE } from '../theme/palettes';
-import type { Theme } from '../theme/theme';
+import { getLegibleColor } from '../theme/colorUtilities';
+import { BODY_FONT, FONT_CATALOG } from '../theme/fontCatalog';
+import { createTheme, type Theme } from '../theme/theme';
+import { getThemePalette } from '../theme/themeCatalog';
+import { useLoadedFont } from './customize/useLoadedFont';
+import { useRequestedAccent } from './customize/useRequestedAccent';
+import { useSettings } from './useSettings';
 
-/** Returns the theme, or null until its fonts load. A font that fails falls back to the system's. */
+/** Returns the theme; null only at start-up, until the first fonts have loaded or failed. */
 export function useAppTheme(): Theme | null {
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
-  const [areFontsLoaded, fontError] = useFonts({ ...DEFAULT_FONT_ASSETS, ...Ionicons.font });
-  const theme = useMemo(() => ({ ...palette, fonts: DEFAULT_FONT_FAMILIES }), [palette]);
-  return areFontsLoaded || fontError !== null ? theme : null;
+  const themeId = useSettings((settings) => settings.themeId);
+  const fontId = useSettings((settings) => settings.fontId);
+  const palette = getThemePalette(themeId, useColorScheme() === 'dark');
+  const accent = getLegibleColor(useRequestedAccent(palette) ?? palette.colors.accent, palette);
+  const font = useLoadedFont(FONT_CATALOG[fontId]);
+  const bodyFont = useLoadedFont(BODY_FONT);
+  const [areIconsLoaded, iconError] = useFonts(Ionicons.font);
+
+  const theme = useMemo(() => font && createTheme(palette, accent, font), [palette, accent, font]);
+  const isReady = bodyFont !== null && (areIconsLoaded || iconError !== null);
+  return isReady ? theme : null;
 }

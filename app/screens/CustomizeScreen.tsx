@@ -1,10 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../components/common/Header';
 import { Screen } from '../components/common/Screen';
 import { ScreenScrollView } from '../components/common/ScreenScrollView';
 import { SegmentedControl } from '../components/common/SegmentedControl';
+import { AccentPicker } from '../components/customize/AccentPicker';
+import { ClockPicker } from '../components/customize/ClockPicker';
+import { FontPicker } from '../components/customize/FontPicker';
 import { HomePreview } from '../components/customize/HomePreview';
+import { ThemePicker } from '../components/customize/ThemePicker';
 import { WallpaperPicker } from '../components/wallpapers/WallpaperPicker';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { SIZES, SPACING } from '../theme/tokens';
@@ -19,9 +23,21 @@ const TABS = [
 
 type TabId = (typeof TABS)[number]['value'];
 
+const PICKERS: Record<TabId, ComponentType> = {
+  theme: ThemePicker,
+  color: AccentPicker,
+  font: FontPicker,
+  clock: ClockPicker,
+  wallpaper: WallpaperPicker,
+};
+
+/** With the keyboard open, the preview shrinks so that a field and its error keep this much. */
+const MIN_PICKER_HEIGHT = 132;
+
 export function CustomizeScreen(): ReactElement {
   const [tabId, setTabId] = useState<TabId>('theme');
   const [screenSize, handleLayout] = useMeasuredSize();
+  const Picker = PICKERS[tabId];
 
   return (
     <Screen
@@ -39,7 +55,7 @@ export function CustomizeScreen(): ReactElement {
       </View>
       <View style={styles.picker}>
         <ScreenScrollView key={tabId}>
-          {tabId === 'wallpaper' && <WallpaperPicker />}
+          <Picker />
         </ScreenScrollView>
       </View>
     </Screen>
@@ -49,5 +65,5 @@ export function CustomizeScreen(): ReactElement {
 const styles = StyleSheet.create({
   preview: { flex: 1 },
   tabs: { paddingHorizontal: SIZES.gutter, paddingVertical: SPACING.md },
-  picker: { flex: 1 },
+  picker: { flex: 1, minHeight: MIN_PICKER_HEIGHT },
 });

@@ -1,23 +1,20 @@
-import type { ReactElement } from 'react';
-import { FlatList, Pressable } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
+import { FlatList, Pressable, useColorScheme } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { FieldError } from '../components/common/FieldError';
 import { getAppKey } from '../domain/apps/installedApp';
 import { useRecoveryApps } from '../hooks/useRecoveryApps';
 import type { AppServices } from '../services/AppServices';
-import { createThemedStyles } from '../theme/theme';
+import { createTheme, createThemedStyles, ThemeContext } from '../theme/theme';
+import { getThemePalette } from '../theme/themeCatalog';
 import { RADII, SIZES, SPACING } from '../theme/tokens';
 
 interface RecoveryScreenProps {
   services: Pick<AppServices, 'installedApps' | 'lifecycle'>;
 }
 
-/**
- * Shown when start-up or rendering fails. Tarn is the user's only home screen, so this lists their
- * apps without any store, navigator or animation library.
- */
-export function RecoveryScreen({ services }: RecoveryScreenProps): ReactElement {
+function RecoveryContent({ services }: RecoveryScreenProps): ReactElement {
   const styles = useStyles();
   const { apps, errorMessage, launchApp } = useRecoveryApps(services.installedApps);
   return (
@@ -46,6 +43,20 @@ export function RecoveryScreen({ services }: RecoveryScreenProps): ReactElement 
         />
       </SafeAreaView>
     </SafeAreaProvider>
+  );
+}
+
+/**
+ * Shown when start-up or rendering fails. Tarn is the user's only home screen, so this lists their
+ * apps without any store, navigator or animation library.
+ */
+export function RecoveryScreen({ services }: RecoveryScreenProps): ReactElement {
+  const palette = getThemePalette('system', useColorScheme() === 'dark');
+  const theme = useMemo(() => createTheme(palette), [palette]);
+  return (
+    <ThemeContext value={theme}>
+      <RecoveryContent services={services} />
+    </ThemeContext>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { HabitColorId } from '../domain/habits/habit';
+import { getLegibleColor } from './colorUtilities';
 import type { Palette } from './palettes';
 
 const HABIT_COLORS: Record<HabitColorId, { light: string; dark: string }> = {
@@ -16,6 +17,7 @@ const HABIT_COLORS: Record<HabitColorId, { light: string; dark: string }> = {
   slate: { light: '#52607A', dark: '#A3B1C8' },
 };
 
-export function getHabitColor(colorId: HabitColorId, { isDark }: Palette): string {
-  return isDark ? HABIT_COLORS[colorId].dark : HABIT_COLORS[colorId].light;
+export function getHabitColor(colorId: HabitColorId, palette: Palette): string {
+  const { light, dark } = HABIT_COLORS[colorId];
+  return getLegibleColor(palette.isDark ? dark : light, palette);
 }

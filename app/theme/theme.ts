@@ -1,17 +1,22 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { DEFAULT_FONT_FAMILIES, type FontFamilies } from './fonts';
+import { type Font, FONT_CATALOG } from './fontCatalog';
 import { LIGHT_PALETTE, type Palette } from './palettes';
+import { getThemeFonts, type ThemeFonts } from './typography';
 
 export interface Theme extends Palette {
-  fonts: FontFamilies;
+  fonts: ThemeFonts;
 }
 
-/** The default serves the recovery screen, which renders outside every provider. */
-export const ThemeContext = createContext<Theme>({
-  ...LIGHT_PALETTE,
-  fonts: DEFAULT_FONT_FAMILIES,
-});
+export function createTheme(
+  { isDark, colors }: Palette,
+  accent: string = colors.accent,
+  displayFont: Font = FONT_CATALOG.fraunces,
+): Theme {
+  return { isDark, colors: { ...colors, accent }, fonts: getThemeFonts(displayFont) };
+}
+
+export const ThemeContext = createContext(createTheme(LIGHT_PALETTE));
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

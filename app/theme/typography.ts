@@ -1,20 +1,22 @@
-import type { FontFamilies } from './fonts';
+import { BODY_FONT, type Font } from './fontCatalog';
 
+/** `digits` and `display` use the selected font. Digits have no accents, so their lines stay tight. */
 const TEXT_VARIANTS = {
-  clock: { family: 'display', fontSize: 84, lineHeight: 88 },
-  hero: { family: 'displayStrong', fontSize: 56, lineHeight: 62 },
-  figure: { family: 'displayStrong', fontSize: 40, lineHeight: 48 },
-  headline: { family: 'displayStrong', fontSize: 32, lineHeight: 38 },
-  title: { family: 'displayStrong', fontSize: 26, lineHeight: 32 },
-  appName: { family: 'display', fontSize: 24, lineHeight: 32 },
-  section: { family: 'displayStrong', fontSize: 20, lineHeight: 26 },
-  large: { family: 'body', fontSize: 18, lineHeight: 24 },
-  body: { family: 'body', fontSize: 16, lineHeight: 24 },
-  bodyStrong: { family: 'bodyStrong', fontSize: 16, lineHeight: 24 },
-  small: { family: 'body', fontSize: 14, lineHeight: 20 },
-  smallStrong: { family: 'bodyStrong', fontSize: 14, lineHeight: 20 },
-  caption: { family: 'body', fontSize: 12, lineHeight: 16 },
-  captionStrong: { family: 'bodyStrong', fontSize: 12, lineHeight: 16 },
+  clock: { kind: 'digits', weight: 'regular', fontSize: 84, lineHeight: 94 },
+  hero: { kind: 'digits', weight: 'strong', fontSize: 56, lineHeight: 62 },
+  figure: { kind: 'display', weight: 'strong', fontSize: 40, lineHeight: 48 },
+  headline: { kind: 'display', weight: 'strong', fontSize: 32, lineHeight: 38 },
+  title: { kind: 'display', weight: 'strong', fontSize: 26, lineHeight: 32 },
+  appName: { kind: 'display', weight: 'regular', fontSize: 24, lineHeight: 32 },
+  section: { kind: 'display', weight: 'strong', fontSize: 20, lineHeight: 26 },
+  fontSample: { kind: 'display', weight: 'strong', fontSize: 16, lineHeight: 26 },
+  large: { kind: 'body', weight: 'regular', fontSize: 18, lineHeight: 24 },
+  body: { kind: 'body', weight: 'regular', fontSize: 16, lineHeight: 24 },
+  bodyStrong: { kind: 'body', weight: 'strong', fontSize: 16, lineHeight: 24 },
+  small: { kind: 'body', weight: 'regular', fontSize: 14, lineHeight: 20 },
+  smallStrong: { kind: 'body', weight: 'strong', fontSize: 14, lineHeight: 20 },
+  caption: { kind: 'body', weight: 'regular', fontSize: 12, lineHeight: 16 },
+  captionStrong: { kind: 'body', weight: 'strong', fontSize: 12, lineHeight: 16 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
@@ -25,7 +27,28 @@ interface TextMetrics {
   lineHeight: number;
 }
 
-export function getTextStyle(variant: TextVariant, fonts: FontFamilies): TextMetrics {
-  const { family, fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  return { fontFamily: fonts[family], fontSize, lineHeight };
+export interface ThemeFonts {
+  display: Font;
+  body: Font;
+}
+
+export function getThemeFonts(displayFont: Font): ThemeFonts {
+  return {
+    display: displayFont,
+    body: displayFont.category === 'lowVision' ? displayFont : BODY_FONT,
+  };
+}
+
+export function getTextStyle(variant: TextVariant, { display, body }: ThemeFonts): TextMetrics {
+  const { kind, weight, fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  if (kind === 'body') {
+    return { fontFamily: body[weight], fontSize, lineHeight };
+  }
+  const scaledSize = Math.round(fontSize * display.sizeScale);
+  const glyphHeight = Math.ceil(scaledSize * display.minLineHeight);
+  return {
+    fontFamily: display[weight],
+    fontSize: scaledSize,
+    lineHeight: kind === 'digits' ? lineHeight : Math.max(lineHeight, glyphHeight),
+  };
 }

@@ -1,7 +1,15 @@
-import type { SystemBars } from '../../app/services/SystemBars';
+import type { SystemBars, SystemBarsAppearance } from '../../app/services/SystemBars';
 
-export type FakeSystemBars = SystemBars;
+export interface FakeSystemBars extends SystemBars {
+  getAppearance(): SystemBarsAppearance | null;
+}
 
 export function createFakeSystemBars(): FakeSystemBars {
-  return {};
+  let currentAppearance: SystemBarsAppearance | null = null;
+  return {
+    getAppearance: () => currentAppearance,
+    setAppearance(appearance) {
+      currentAppearance = appearance;
+    },
+  };
 }

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, useTheme } from '../../theme/theme';
+import { createThemedStyles } from '../../theme/theme';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { FailureBanner } from './FailureBanner';
 import { SnackbarHost } from './SnackbarHost';
+import { ThemedSystemBars } from './ThemedSystemBars';
 
 interface ScreenProps {
   /** Drawn edge to edge behind everything else. */
@@ -35,7 +35,6 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { isDark } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const insetPadding = {
@@ -53,7 +52,7 @@ export function Screen({
       keyboardVerticalOffset={-bottom}
       style={styles.screen}
     >
-      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
+      {isFocused && <ThemedSystemBars />}
       {background}
       <View style={[styles.column, insetPadding]}>
         {header}

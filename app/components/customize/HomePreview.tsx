@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHomeTheme } from '../../hooks/home/useHomeTheme';
 import { type Size, useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { createThemedStyles } from '../../theme/theme';
+import { createThemedStyles, ThemeContext } from '../../theme/theme';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { HomeContent } from '../home/HomeContent';
 import { HomeToolbar } from '../home/HomeToolbar';
@@ -18,6 +19,7 @@ export const HomePreview = memo(function HomePreview({
   screenSize: Size;
 }): ReactElement {
   const styles = useStyles();
+  const homeTheme = useHomeTheme();
   const insets = useSafeAreaInsets();
   const [frameSize, handleLayout] = useMeasuredSize();
   const scale = (frameSize?.height ?? 0) / screenSize.height;
@@ -33,10 +35,12 @@ export const HomePreview = memo(function HomePreview({
       <View {...INERT_PROPS} style={[styles.home, screenSize, { transform: [{ scale }] }]}>
         <Wallpaper />
         <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-          <HomeContent />
-          <View style={styles.toolbar}>
-            <HomeToolbar />
-          </View>
+          <ThemeContext value={homeTheme}>
+            <HomeContent />
+            <View style={styles.toolbar}>
+              <HomeToolbar />
+            </View>
+          </ThemeContext>
         </View>
       </View>
       <View style={styles.outline} />

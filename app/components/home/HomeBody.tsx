@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/tokens';
 import { MAX_SNACKBAR_CLEARANCE } from '../common/SnackbarHost';
 import { FocusWidget } from '../focus/FocusWidget';
 import { TasksWidget } from '../tasks/TasksWidget';
+import { CustomizeGestureArea } from './CustomizeGestureArea';
 import { FAVORITE_ROW_HEIGHT, FavoriteApps } from './FavoriteApps';
 import { FavoritesHint } from './FavoritesHint';
 import { HabitsWidget } from './HabitsWidget';
@@ -35,8 +36,16 @@ export function HomeBody({ isCompact }: { isCompact: boolean }): ReactElement {
   return (
     <View onLayout={handleLayout} style={[styles.body, { gap, marginTop: gap }]}>
       {rowCounts.habits > 0 && <HabitsWidget rowCount={rowCounts.habits} />}
-      {rowCounts.tasks > 0 && <TasksWidget rowCount={rowCounts.tasks} />}
-      {rowCounts.focus > 0 && <FocusWidget />}
+      {rowCounts.tasks > 0 && (
+        <CustomizeGestureArea>
+          <TasksWidget rowCount={rowCounts.tasks} />
+        </CustomizeGestureArea>
+      )}
+      {rowCounts.focus > 0 && (
+        <CustomizeGestureArea>
+          <FocusWidget />
+        </CustomizeGestureArea>
+      )}
       {isHintShown ? (
         <FavoritesHint onDismiss={dismissHint} />
       ) : (

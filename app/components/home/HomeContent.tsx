@@ -5,6 +5,7 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useSettings } from '../../hooks/useSettings';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { BellButton } from '../bell/BellButton';
+import { CustomizeGestureArea } from './CustomizeGestureArea';
 import { HomeBody } from './HomeBody';
 import { HomeClock } from './HomeClock';
 import { WaterReminderHint } from './WaterReminderHint';
@@ -25,7 +26,9 @@ export function HomeContent(): ReactElement {
         <View {...accessibilityProps} style={styles.clock}>
           <HomeClock isCompact={isCompact} />
         </View>
-        <BellButton />
+        <CustomizeGestureArea>
+          <BellButton />
+        </CustomizeGestureArea>
         <WaterReminderHint />
       </View>
       <HomeBody isCompact={isCompact} />

@@ -12,10 +12,10 @@ export function WidgetCard({ style, ...viewProps }: ViewProps): ReactElement {
   return <Card {...viewProps} style={[useStyles().card, style]} />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   card: {
     paddingVertical: WIDGET_CHROME_HEIGHT / 2 - 1,
     borderColor: applyAlpha(colors.text, 0.08),
-    backgroundColor: applyAlpha(colors.card, 0.92),
+    backgroundColor: applyAlpha(colors.card, isDark ? 0.8 : 0.92),
   },
 }));

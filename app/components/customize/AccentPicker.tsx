@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccentPicker } from '../../hooks/customize/useAccentPicker';
+import { useHexColorField } from '../../hooks/customize/useHexColorField';
+import { RADII, SIZES } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { TextField } from '../common/TextField';
+import { AccentSliders } from './AccentSliders';
+import { AccentSwatchOption } from './AccentSwatchOption';
+import { OptionGrid } from './OptionGrid';
+
+export function AccentPicker(): ReactElement {
+  const { color, swatches, statusText, pickColor } = useAccentPicker();
+  const hexField = useHexColorField(color, pickColor);
+  return (
+    <>
+      <AppText aria-live="polite" variant="small" colorRole="secondaryText">
+        {statusText}
+      </AppText>
+      <OptionGrid accessibilityLabel="Accent color">
+        {swatches.map((swatch) => (
+          <AccentSwatchOption key={swatch.name} swatch={swatch} onPick={pickColor} />
+        ))}
+      </OptionGrid>
+      <AccentSliders color={color} onPick={pickColor} />
+      <TextField
+        accessibilityLabel="Hex color"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        selectTextOnFocus
+        returnKeyType="done"
+        value={hexField.text}
+        error={hexField.error}
+        onChangeText={hexField.changeText}
+        onSubmitEditing={hexField.submitText}
+        onEndEditing={hexField.submitText}
+        leading={<AppText colorRole="secondaryText">Hex</AppText>}
+        trailing={<View style={[styles.sample, { backgroundColor: color }]} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sample: { width: SIZES.icon, height: SIZES.icon, borderRadius: RADII.full },
+});

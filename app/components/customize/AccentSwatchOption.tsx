@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AccentSwatch } from '../../hooks/customize/useAccentPicker';
+import { getForegroundColor } from '../../theme/colorUtilities';
+import { RADII } from '../../theme/tokens';
+import { Icon } from '../common/Icon';
+import { PressableScale } from '../common/PressableScale';
+import { SelectionRing } from './SelectionRing';
+
+const DISC_SIZE = 40;
+
+interface AccentSwatchOptionProps {
+  swatch: AccentSwatch;
+  onPick(accentColor: string | null): void;
+}
+
+/** Six to a row of an `OptionGrid`. */
+export function AccentSwatchOption({
+  swatch: { name, color, value, isSelected },
+  onPick,
+}: AccentSwatchOptionProps): ReactElement {
+  return (
+    <PressableScale
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={() => onPick(value)}
+      style={styles.option}
+    >
+      <SelectionRing isSelected={isSelected} radius={RADII.full}>
+        <View style={[styles.disc, { backgroundColor: color }]}>
+          {value === null && (
+            <Icon name="color-palette-outline" color={getForegroundColor(color)} />
+          )}
+        </View>
+      </SelectionRing>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { width: '16.66%', alignItems: 'center' },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+});

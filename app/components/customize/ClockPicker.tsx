@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { CLOCK_STYLE_IDS } from '../../domain/appearance/appearanceSettings';
+import { getLocalTime } from '../../domain/time/timeOfDay';
+import { useSettings } from '../../hooks/useSettings';
+import { useMinuteStartMs } from '../../hooks/useSystemState';
+import { useRuntime } from '../../runtime/runtimeContext';
+import { CLOCK_STYLES } from '../clock/clockStyles';
+import { AppText } from '../common/AppText';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { OptionGrid } from './OptionGrid';
+import { OptionTile } from './OptionTile';
+
+const TIME_FORMATS = [
+  { value: 'system', label: 'System' },
+  { value: 'h12', label: '12-hour' },
+  { value: 'h24', label: '24-hour' },
+] as const;
+
+function TimeFormatPicker(): ReactElement {
+  const { changeSettings } = useRuntime().stores.settings;
+  const use24h = useSettings((settings) => settings.use24h);
+  const fixedFormat = use24h ? 'h24' : 'h12';
+  return (
+    <SegmentedControl
+      accessibilityLabel="Time format"
+      options={TIME_FORMATS}
+      selectedValue={use24h === null ? 'system' : fixedFormat}
+      onSelect={(format) =>
+        changeSettings({ use24h: format === 'system' ? null : format === 'h24' })
+      }
+    />
+  );
+}
+
+export function ClockPicker(): ReactElement {
+  const { changeSettings } = useRuntime().stores.settings;
+  const selectedId = useSettings((settings) => settings.clockStyleId);
+  const time = getLocalTime(useMinuteStartMs());
+  return (
+    <>
+      <OptionGrid accessibilityLabel="Clock style">
+        {CLOCK_STYLE_IDS.map((clockStyleId) => {
+          const { name, Face, thumbnailSize } = CLOCK_STYLES[clockStyleId];
+          return (
+            <OptionTile
+              key={clockStyleId}
+              label={name}
+              isSelected={clockStyleId === selectedId}
+              onSelect={() => changeSettings({ clockStyleId })}
+            >
+              <Face time={time} size={thumbnailSize} />
+            </OptionTile>
+          );
+        })}
+      </OptionGrid>
+      <AppText variant="captionStrong" colorRole="secondaryText">
+        Time format
+      </AppText>
+      <TimeFormatPicker />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { FONT_IDS } from '../../domain/appearance/appearanceSettings';
+import { useSettings } from '../../hooks/useSettings';
+import { useRuntime } from '../../runtime/runtimeContext';
+import { FONT_CATALOG } from '../../theme/fontCatalog';
+import { FontOption } from './FontOption';
+import { OptionGrid } from './OptionGrid';
+
+export function FontPicker(): ReactElement {
+  const { changeSettings } = useRuntime().stores.settings;
+  const selectedId = useSettings((settings) => settings.fontId);
+  return (
+    <OptionGrid accessibilityLabel="Font">
+      {FONT_IDS.map((fontId) => (
+        <FontOption
+          key={fontId}
+          font={FONT_CATALOG[fontId]}
+          isSelected={fontId === selectedId}
+          onSelect={() => changeSettings({ fontId })}
+        />
+      ))}
+    </OptionGrid>
+  );
+}
