@@ -5,12 +5,13 @@ import type { ClockFaceProps } from './clockFaceProps';
 import { ClockLine } from './ClockLine';
 
 const MINUTE_RATIOS = { fontSize: 0.39, height: 0.48 };
-const HOUR_RATIOS = { fontSize: 0.76, height: 0.88 };
+const HOUR_RATIOS = { fontSize: 0.76, height: 0.82 };
+const DESCENDER_RATIO = 0.12;
 
 export function WordClock({ time, size }: ClockFaceProps): ReactElement {
   const { minutePhrase, hourName } = getClockWords(time);
   return (
-    <View>
+    <View style={{ paddingBottom: size * DESCENDER_RATIO }}>
       <ClockLine fontSize={size * MINUTE_RATIOS.fontSize} height={size * MINUTE_RATIOS.height}>
         {minutePhrase}
       </ClockLine>

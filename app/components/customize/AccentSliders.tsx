@@ -18,7 +18,9 @@ interface AccentSlidersProps {
 export function AccentSliders({ color, onPick }: AccentSlidersProps): ReactElement {
   return (
     <ColorPicker
+      adaptSpectrum
       boundedThumb
+      thumbShape="circle"
       value={color}
       sliderThickness={TRACK_HEIGHT}
       thumbSize={TRACK_HEIGHT}
