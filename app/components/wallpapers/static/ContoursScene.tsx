@@ -26,7 +26,7 @@ export function ContoursScene({ variant }: SceneProps): ReactElement {
           fillOpacity={0.05}
           stroke={`url(#${lineId})`}
           strokeOpacity={0.7}
-          strokeWidth={index % HEAVY_LINE_INTERVAL === 0 ? 1.4 : 0.6}
+          strokeWidth={index % HEAVY_LINE_INTERVAL === 0 ? 1.9 : 0.8}
         />
       ))}
     </SceneCanvas>

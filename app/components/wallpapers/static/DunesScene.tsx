@@ -30,7 +30,7 @@ const DUNES = [
     shadedFace: 'M330 744C304 770 366 790 346 826S262 872 244 900H400V768C380 762 356 748 330 744Z',
   },
 ] as const;
-const CRESCENT = 'M196 566a24 24 0 1 0 27 33a22 22 0 0 1 -27 -33Z';
+const CRESCENT = 'M356 578a24 24 0 1 0 27 33a22 22 0 0 1 -27 -33Z';
 const SHADE_AXIS = { x1: 0.2, x2: 0.6 };
 /** Tapered lines that follow the lit slope of the nearest dune. */
 const SAND_RIPPLES = mapRange(9, (index) => {
@@ -45,11 +45,11 @@ export function DunesScene({ variant }: SceneProps): ReactElement {
   return (
     <SceneCanvas skyColors={colors.sky}>
       {variant === 'dark' && <Stars seed={2} />}
-      <Glow x={200} y={600} radius={170} color={colors.glow} />
+      <Glow x={356} y={612} radius={170} color={colors.glow} />
       {variant === 'dark' ? (
         <Path d={CRESCENT} fill={colors.orb} />
       ) : (
-        <Circle cx={200} cy={596} r={26} fill={colors.orb} />
+        <Circle cx={360} cy={622} r={28} fill={colors.orb} />
       )}
       {DUNES.map(({ layerIndex, outline, shadedFace }) => (
         <G key={layerIndex}>

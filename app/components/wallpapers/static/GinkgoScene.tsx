@@ -19,7 +19,7 @@ const LEAVES = [
   { x: 274, y: 826, rotation: -6, scale: 0.92, tone: 'gold', stem: 'right' },
   { x: 34, y: 892, rotation: -14, scale: 0.56, tone: 'gold', stem: 'left' },
   { x: 268, y: 420, rotation: -56, scale: 0.3, tone: 'green', stem: 'short' },
-  { x: 338, y: 290, rotation: 142, scale: 0.24, tone: 'gold', stem: 'short' },
+  { x: 352, y: 356, rotation: 142, scale: 0.24, tone: 'gold', stem: 'short' },
 ] as const;
 
 export function GinkgoScene({ variant }: SceneProps): ReactElement {

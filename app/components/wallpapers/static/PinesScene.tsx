@@ -22,8 +22,8 @@ export function PinesScene({ variant }: SceneProps): ReactElement {
   const colors = PINES_COLORS[variant];
   const foregroundPath =
     createPinePath([378, 920], 300, 5) +
-    createPinePath([322, 920], 205, 8) +
-    createPinePath([16, 920], 190, 13);
+    createPinePath([330, 920], 185, 8) +
+    createPinePath([16, 920], 140, 13);
   return (
     <SceneCanvas skyColors={colors.sky}>
       {variant === 'dark' && <Stars seed={3} />}

@@ -70,7 +70,7 @@ export const PINES_COLORS = {
     sky: ['#F3F5EF', '#E6EDE3', '#E9EEDF'],
     glow: '#FFFDEB',
     mist: '#E7EEE4',
-    ridges: ['#CBDAD0', '#B2C9BD', '#96B5A7', '#7BA191', '#648E7D'],
+    ridges: ['#D3E0D6', '#BFD2C7', '#A8C2B5', '#88AB9C', '#648E7D'],
     foreground: ['#5A8674', '#52806E'],
   },
   dark: {

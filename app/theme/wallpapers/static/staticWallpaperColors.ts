@@ -20,5 +20,6 @@ export function getStaticWallpaperColors(id: StaticWallpaperId, palette: Palette
   }
   const variant = palette.isDark ? 'dark' : 'light';
   const colors = SCENE_COLORS[id];
-  return { dominantColor: colors.dominant[variant], backgroundColor: colors[variant].sky[0] };
+  // The clock lies between the sky's first two stops, and the second gives it less contrast.
+  return { dominantColor: colors.dominant[variant], backgroundColor: colors[variant].sky[1] };
 }
