@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DIMMING_OPACITIES, photoDimmingSchema } from '../../domain/wallpapers/wallpaperPhoto';
 import { useSettings } from '../../hooks/useSettings';
 import { usePhotoImport } from '../../hooks/wallpapers/usePhotoImport';
 import { useStoredPhoto } from '../../hooks/wallpapers/useWallpaper';
@@ -10,7 +11,6 @@ import { Button } from '../common/Button';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { PhotoWallpaper } from './PhotoWallpaper';
 import { TILE_INSET, WallpaperTile } from './WallpaperTile';
-import { DIMMING_OPACITIES, photoDimmingSchema } from '../../domain/wallpapers/wallpaperPhoto';
 
 const DIMMING_OPTIONS = photoDimmingSchema.options.map((value) => ({
   value,

@@ -7,7 +7,7 @@ import { STAR_COLOR } from '../../../theme/wallpapers/static/landscapeColors';
 const STAR_LAYERS = [
   { count: 150, diameter: 0.8, opacity: 0.34 },
   { count: 56, diameter: 1.3, opacity: 0.44 },
-  { count: 14, diameter: 1.9, opacity: 0.5 },
+  { count: 14, diameter: 1.9, opacity: 0.46 },
 ];
 
 export function Stars({ seed }: { seed: number }): ReactElement {
