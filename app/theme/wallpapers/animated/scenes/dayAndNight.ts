@@ -18,9 +18,10 @@ const float SUN_PEAK_Y = 0.72;
 const float3 MOON = float3(0.93, 0.91, 0.82);
 const float3 MOON_GLOW = float3(0.14, 0.17, 0.24);
 const float MOON_RADIUS = 0.036;
-// The moon is as light as the text at night, so it stays below Home's favorites.
+// The moon is as light as the text at night, so it stays low, where Home has little text.
 const float MOON_PEAK_Y = 0.54;
 const float RISE_Y = 0.345;
+const float3 FOREST_TINT = float3(0.5, 0.68, 0.62);
 
 float2 getArcPosition(float peakY) {
   return float2(0.76 * (arcProgress - 0.5), mix(RISE_Y, peakY, sin(0.5 * TAU * arcProgress)));
@@ -51,7 +52,8 @@ float3 drawClouds(float3 color, float2 point) {
   float2 ceiling = float2(3.4 * point.x, 17.0) / (point.y + 0.55) + float2(-getScroll(0.035), 3);
   float density = 0.92 * getFractalNoise(ceiling) + 0.08 * getNoise(11.0 * ceiling);
   float opacity = smoothstep(0.5, 0.78, density) * smoothstep(0.33, 0.6, point.y);
-  return mix(color, cloudColor.rgb, opacity * mix(0.2, 0.9, fadeOut(0.45, 0.85, point.y / sceneHeight)));
+  float belowClock = fadeOut(0.45, 0.85, point.y / sceneHeight);
+  return mix(color, cloudColor.rgb, opacity * mix(0.2, 0.9, belowClock));
 }
 
 float3 drawSky(float2 point) {
@@ -67,9 +69,13 @@ float3 drawLand(float3 color, float2 point) {
   float3 farLit = mix(farShade, cloudColor.rgb, 0.62);
   float3 mist = mix(land, horizonColor.rgb, 0.6);
   color = drawMountains(color, point, MountainRange(1.52, 0.2, farLit, farShade, mist));
-  color = drawMountains(color, point, MountainRange(4.25, 0.1, mix(land, farLit, 0.3), land, mix(land, mist, 0.5)));
+
+  float3 nearLit = mix(land, farLit, 0.3);
+  float3 nearMist = mix(land, mist, 0.5);
+  color = drawMountains(color, point, MountainRange(4.25, 0.1, nearLit, land, nearMist));
+
   float bankY = SHORE_Y - 0.035 + 0.22 * point.x * point.x;
-  return mix(color, land * float3(0.5, 0.68, 0.62), getForestCoverage(point - float2(2, bankY), 0.055));
+  return mix(color, land * FOREST_TINT, getForestCoverage(point - float2(2, bankY), 0.055));
 }
 
 float3 drawScene(float2 point) {

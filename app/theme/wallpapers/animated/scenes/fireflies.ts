@@ -25,15 +25,17 @@ float getTreeLayerCoverage(float2 point, float trunksPerUnit, float groundY) {
   if (point.y > groundY + 0.1) {
     return trunks;
   }
-  float bushHeight = 0.07 * getNoise(float2(6.0 * point.x, trunksPerUnit)) + 0.02 * getNoise(85.0 * point);
-  return max(trunks, getCoverage(point.y - groundY - bushHeight));
+  float bushHeight = 0.07 * getNoise(float2(6.0 * point.x, trunksPerUnit));
+  float leaves = 0.02 * getNoise(85.0 * point);
+  return max(trunks, getCoverage(point.y - groundY - bushHeight - leaves));
 }
 
 float getGrassCoverage(float2 point, float bladesPerUnit, float maxHeight, float lean) {
   if (point.y > maxHeight) {
     return 0.0;
   }
-  float bend = lean + 0.35 * sin(13.0 * point.x + bladesPerUnit) + 0.16 * sin(getPhase(7.0) + 3.0 * point.x);
+  float wind = 0.16 * sin(getPhase(7.0) + 3.0 * point.x);
+  float bend = lean + wind + 0.35 * sin(13.0 * point.x + bladesPerUnit);
   float gridX = (point.x - bend * point.y * point.y) * bladesPerUnit;
   float3 random = hashCell(float2(floor(gridX), bladesPerUnit));
   float taper = 1.0 - point.y / (maxHeight * (0.3 + 0.65 * random.x));
@@ -51,7 +53,8 @@ float3 drawForest(float2 point) {
 
   float beamSlope = (point.x - 0.9) / (sceneHeight + 0.7 - point.y);
   float beams = getNoise(float2(17.0 * beamSlope, getScroll(0.07)));
-  return color + MOONLIGHT * beams * beams * getGaussian(beamSlope + 0.4, 0.25) * smoothstep(0.1, 0.9, point.y);
+  float beamBounds = getGaussian(beamSlope + 0.4, 0.25) * smoothstep(0.1, 0.9, point.y);
+  return color + MOONLIGHT * beams * beams * beamBounds;
 }
 
 // Each firefly wanders inside its own cell, and its glow ends before the cell does.
@@ -66,7 +69,8 @@ float3 getFireflyLight(float2 point, float cellsPerUnit, float coreRadius) {
   }
   float2 slowPhase = float2(getPhase(13.0 + 9.0 * random.x), getPhase(11.0 + 9.0 * random.y));
   float2 fastPhase = float2(getPhase(6.0), getPhase(4.5));
-  float2 center = 0.5 + 0.2 * sin(slowPhase + TAU * random.yx) + 0.04 * sin(fastPhase + TAU * random.xy);
+  float2 center = 0.5 + 0.2 * sin(slowPhase + TAU * random.yx);
+  center += 0.04 * sin(fastPhase + TAU * random.xy);
   float offset = distance(fract(grid), center);
   float pulse = smoothstep(-1.1, 0.9, sin(getPhase(3.5 + 3.0 * random.y) + 40.0 * random.x));
   float glow = 0.9 * exp(-12.0 * offset) * fadeOut(0.04, 0.26, offset);

@@ -25,7 +25,8 @@ float3 getDiskLight(float2 disk) {
   float clouds = getFractalNoise(6.0 * disk + 30.0);
   float detail = getFractalNoise(23.0 * disk + 3.0 * clouds);
   // Two logarithmic spiral arms, frayed by the noise, with fainter spurs between them.
-  float armAngle = 2.0 * atan(disk.y, disk.x) + ARM_WINDING * log(radius + 0.05) + 1.4 * (clouds - 0.5);
+  float armAngle = 2.0 * atan(disk.y, disk.x) + ARM_WINDING * log(radius + 0.05);
+  armAngle += 1.4 * (clouds - 0.5);
   float arms = pow(saturate(0.5 + 0.5 * cos(armAngle)), 2.5);
   arms += 0.2 * smoothstep(0.2, 0.6, radius) * pow(saturate(-cos(armAngle)), 4.0);
   float falloff = exp(-1.9 * radius) * fadeOut(0.55, 1.0, radius);
@@ -41,7 +42,8 @@ float3 getDiskLight(float2 disk) {
   light *= exp(-DUST_ABSORPTION * dustLane * outsideCore * filaments);
 
   float starDensity = (0.08 + arms) * fadeOut(0.6, 1.0, radius);
-  float3 stars = 0.7 * getStarLayer(disk, 105.0, 0.8, 0.0018) + 1.5 * getStarLayer(disk, 36.0, 0.5, 0.003);
+  float3 stars = 0.7 * getStarLayer(disk, 105.0, 0.8, 0.0018)
+    + 1.5 * getStarLayer(disk, 36.0, 0.5, 0.003);
   return light + stars * starDensity;
 }
 
@@ -49,11 +51,11 @@ float3 drawScene(float2 point) {
   float2 fromCore = rotatePoint(point - CORE_POSITION, -DISK_ROTATION);
   float2 disk = rotatePoint(fromCore / DISK_RADII, -getPhase(ROTATION_PERIOD_SECONDS));
   float bulgeRadius = length(fromCore * float2(1, 1.4));
-  float3 light = getDiskLight(disk) + CORE * (5.0 * exp(-44.0 * bulgeRadius) + 0.5 * exp(-14.0 * bulgeRadius));
+  float3 bulgeLight = CORE * (5.0 * exp(-44.0 * bulgeRadius) + 0.5 * exp(-14.0 * bulgeRadius));
 
   float haze = exp(-0.7 * length(disk)) * (0.5 + 0.7 * getNoise(2.5 * point + 7.0));
   float3 background = SPACE + HALO * haze + getStarLight(point);
-  return mix(float3(1), background, exp(-light));
+  return mix(float3(1), background, exp(-getDiskLight(disk) - bulgeLight));
 }
 `;
 

@@ -59,7 +59,8 @@ float3 drawLandscape(float3 color, float2 point) {
 
 // A layer is a falling grid with at most one flake in each cell. Larger cells read as nearer.
 float getFlakeCoverage(float2 point, float cellsPerUnit, float radius, float blur) {
-  float2 grid = point * cellsPerUnit + float2(-getScroll(0.1), getScroll(0.32 + 0.012 * cellsPerUnit));
+  float2 drift = float2(-getScroll(0.1), getScroll(0.32 + 0.012 * cellsPerUnit));
+  float2 grid = point * cellsPerUnit + drift;
   grid.x += 0.45 * sin(1.7 * point.y + getPhase(19.0) + cellsPerUnit);
   grid.y += hashCell(float2(floor(grid.x), cellsPerUnit)).x;
   float3 random = hashCell(floor(grid) + cellsPerUnit);

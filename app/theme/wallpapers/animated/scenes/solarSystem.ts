@@ -70,7 +70,8 @@ float3 drawSun(float3 color, float2 point) {
   float flares = getNoise(3.0 * point / max(length(point), SUN_RADIUS) + getScroll(0.2));
   color += CORONA * 0.7 * exp(-max(offset, 0.0) * (75.0 - 32.0 * flares));
   float granules = getNoise(130.0 * point + getScroll(0.3));
-  float3 surface = mix(SUN_CENTER, SUN_LIMB, smoothstep(0.3, 1.25, length(point) / SUN_RADIUS + 0.16 * granules));
+  float limb = smoothstep(0.3, 1.25, length(point) / SUN_RADIUS + 0.16 * granules);
+  float3 surface = mix(SUN_CENTER, SUN_LIMB, limb);
   return mix(color, surface, getCoverage(offset));
 }
 

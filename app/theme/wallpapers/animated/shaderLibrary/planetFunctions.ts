@@ -21,14 +21,18 @@ float3 addPolarCaps(float3 color, float2 disk, float terrain) {
 
 float3 getEarthColor(float2 disk, float terrain) {
   const float3 OCEAN = float3(0.1, 0.38, 0.86);
-  float3 land = mix(float3(0.22, 0.62, 0.28), float3(0.76, 0.68, 0.4), smoothstep(0.6, 0.78, terrain));
+  const float3 LOWLAND = float3(0.22, 0.62, 0.28);
+  const float3 DESERT = float3(0.76, 0.68, 0.4);
+  float3 land = mix(LOWLAND, DESERT, smoothstep(0.6, 0.78, terrain));
   float3 ground = mix(OCEAN, land, smoothstep(0.5, 0.55, terrain));
   float clouds = smoothstep(0.6, 0.95, getNoise(getSurfacePoint(disk) * float2(1, 3) + 20.0));
   return addPolarCaps(mix(ground, float3(1), 0.8 * clouds), disk, terrain);
 }
 
 float3 getMarsColor(float2 disk, float terrain) {
-  float3 ground = mix(float3(0.55, 0.22, 0.14), float3(0.95, 0.47, 0.26), smoothstep(0.3, 0.6, terrain));
+  const float3 ROCK = float3(0.55, 0.22, 0.14);
+  const float3 DUST = float3(0.95, 0.47, 0.26);
+  float3 ground = mix(ROCK, DUST, smoothstep(0.3, 0.6, terrain));
   return addPolarCaps(ground, disk, terrain);
 }
 
@@ -37,7 +41,8 @@ float3 getJupiterColor(float2 disk, float terrain) {
   float latitude = disk.y + 0.14 * terrain;
   float belts = smoothstep(-0.5, 1.1, sin(12.0 * latitude - 2.6) + 0.45 * sin(29.0 * latitude));
   float3 color = mix(float3(0.96, 0.88, 0.75), float3(0.72, 0.48, 0.32), belts);
-  return mix(color, RED_SPOT, fadeOut(0.18, 0.27, length((disk - float2(-0.25, -0.38)) * float2(1, 1.7))));
+  float spotOffset = length((disk - float2(-0.25, -0.38)) * float2(1, 1.7));
+  return mix(color, RED_SPOT, fadeOut(0.18, 0.27, spotOffset));
 }
 
 float3 getSaturnColor(float2 disk) {
