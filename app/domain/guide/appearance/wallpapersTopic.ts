@@ -21,7 +21,7 @@ export const WALLPAPERS_TOPIC: GuideTopic = {
     { kind: 'subheading', text: 'Your own photo' },
     {
       kind: 'paragraph',
-      text: 'Tarn sees only the photo you pick, and keeps a copy on this phone. The photo is not part of a backup.',
+      text: 'Tap Choose a photo, and dim it if the clock is hard to read. Tarn sees only the photo you pick, and keeps a copy on this phone. The photo is not part of a backup.',
     },
   ],
 };

@@ -12,7 +12,7 @@ export const BACKUP_TOPIC: GuideTopic = {
     {
       kind: 'steps',
       items: [
-        'In Settings, tap Back up and choose where to save the file.',
+        'In Settings, tap Back up and choose a folder. The file’s name starts with “tarn-backup”.',
         'Copy the file to your new phone.',
         'There, open Settings in Tarn, tap Restore and choose the file.',
       ],
@@ -25,7 +25,7 @@ export const BACKUP_TOPIC: GuideTopic = {
       kind: 'paragraph',
       text: 'A backup holds everything except a running focus session and your wallpaper photo. Permissions belong to the phone, so grant them again on the new one.',
     },
-    { kind: 'subheading', text: 'The daily snapshot' },
+    { kind: 'subheading', text: 'The safety copy' },
     {
       kind: 'paragraph',
       text: 'Tarn also keeps a daily copy on this phone, and offers it if your data ever goes missing. Uninstalling Tarn or clearing its storage deletes that copy too.',

@@ -7,7 +7,7 @@ export const EXPORT_TOPIC: GuideTopic = {
   blocks: [
     {
       kind: 'paragraph',
-      text: 'In Settings, tap Export habit history and choose where to save it. You get a CSV file with the date, habit, count, target, unit and status of each day.',
+      text: 'In Settings, tap Export habit history and choose a folder. You get a CSV file with the date, habit, count, target, unit and status of each day.',
     },
     {
       kind: 'paragraph',

@@ -12,14 +12,14 @@ export const RESET_TOPIC: GuideTopic = {
     {
       kind: 'bullets',
       items: [
-        'Your habits, history, tasks, settings, wallpaper photo and daily snapshot are deleted.',
+        'Your habits, history, tasks, settings, app lists, wallpaper photo and safety copy are deleted.',
         'Reminders stop, blocking ends and color returns.',
         'Water starts fresh, and setup opens again.',
       ],
     },
     {
       kind: 'paragraph',
-      text: 'A reset can’t be undone. Backup files that you saved are left alone, so make one first if you might want your data back.',
+      text: 'A reset can’t be undone. Backup files that you saved are left alone, so tap Back up first if you might want your data back.',
     },
   ],
 };
