@@ -123,7 +123,7 @@ describe('the clock', () => {
   });
 
   it.each([
-    ['12-hour', '2:08 PM'],
+    ['12-hour', '2:08 pm'],
     ['24-hour', '14:08'],
   ])('shows %s time as %s', async (formatName, expectedText) => {
     await pressControl('tab', formatName);

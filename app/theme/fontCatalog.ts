@@ -99,7 +99,7 @@ export const FONT_CATALOG: Record<FontId, Font> = {
     regular: 'SpaceGrotesk_400Regular',
     strong: 'SpaceGrotesk_600SemiBold',
     sizeScale: 0.96,
-    minLineHeight: 1.2,
+    minLineHeight: 1.22,
   },
   quicksand: {
     name: 'Quicksand',
