@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { PhotoWallpaper } from './PhotoWallpaper';
-import { TILE_INSET, WallpaperTile } from './WallpaperTile';
+import { WallpaperTile } from './WallpaperTile';
 
 const DIMMING_OPTIONS = photoDimmingSchema.options.map((value) => ({
   value,
@@ -66,6 +66,6 @@ export function PhotoOptions(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { flex: 1, gap: SPACING.xs, paddingHorizontal: TILE_INSET },
+  controls: { flex: 1, gap: SPACING.xs, paddingHorizontal: 6 },
   importButton: { marginTop: SPACING.xs },
 });

@@ -5,11 +5,7 @@ import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
-
-const RING_WIDTH = 2;
-
-/** From a tile's edge to its thumbnail: a margin, the selection ring and a gap, all equally wide. */
-export const TILE_INSET = 3 * RING_WIDTH;
+import { SelectionRing } from '../customize/SelectionRing';
 
 interface WallpaperTileProps {
   name: string;
@@ -34,13 +30,18 @@ export function WallpaperTile({
       onPress={onSelect}
       style={styles.tile}
     >
-      <View aria-hidden style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={styles.thumbnail}>{children}</View>
-        {isSelected && (
-          <View style={styles.badge}>
-            <Icon name="checkmark" size={SIZES.iconSmall} colorRole="onPrimary" />
+      {/* The wrapper keeps the ring from growing when a neighbor's name wraps. */}
+      <View>
+        <SelectionRing isSelected={isSelected} radius={RADII.card}>
+          <View aria-hidden style={styles.thumbnail}>
+            {children}
           </View>
-        )}
+          {isSelected && (
+            <View style={styles.badge}>
+              <Icon name="checkmark" size={SIZES.iconSmall} colorRole="onPrimary" />
+            </View>
+          )}
+        </SelectionRing>
       </View>
       <AppText
         isCentered
@@ -54,18 +55,11 @@ export function WallpaperTile({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { width: '25%', gap: RING_WIDTH, paddingHorizontal: RING_WIDTH },
-  ring: {
-    padding: RING_WIDTH,
-    borderWidth: RING_WIDTH,
-    borderRadius: RADII.card,
-    borderColor: 'transparent',
-    pointerEvents: 'none',
-  },
-  selectedRing: { borderColor: colors.primary },
+  tile: { width: '25%', gap: 2, paddingHorizontal: 2 },
   thumbnail: {
     aspectRatio: 3 / 4,
     overflow: 'hidden',
+    pointerEvents: 'none',
     borderWidth: 1,
     borderRadius: RADII.cell,
     borderColor: colors.border,

@@ -1,5 +1,6 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import * as curatedPalettes from '../../curatedPalettes';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../palettes';
 import { COAST_COLORS, DUNES_COLORS, LAKE_COLORS, PINES_COLORS } from './landscapeColors';
 import { CONTOURS_COLORS, GINKGO_COLORS, SILK_COLORS } from './patternColors';
@@ -16,16 +17,18 @@ describe.each([
   ['contours', CONTOURS_COLORS],
   ['silk', SILK_COLORS],
 ])('the %s scene', (_id, colorsByVariant) => {
-  it.each([
-    ['light', LIGHT_PALETTE.colors.text],
-    ['dark', DARK_PALETTE.colors.text],
-  ])('has no %s color below 3:1 against the text', (variant, textColor) => {
-    const sceneColors = Object.values(colorsByVariant[variant]).flat(2);
+  it.each(Object.entries({ LIGHT_PALETTE, DARK_PALETTE, ...curatedPalettes }))(
+    'has no color below 3:1 against the text of %s',
+    (_name, { isDark, colors }) => {
+      const sceneColors = Object.values(colorsByVariant[isDark ? 'dark' : 'light']).flat(2);
 
-    const lowContrastColors = sceneColors.filter((color) => colord(color).contrast(textColor) < 3);
+      const lowContrastColors = sceneColors.filter(
+        (color) => colord(color).contrast(colors.text) < 3,
+      );
 
-    expect(lowContrastColors).toEqual([]);
-  });
+      expect(lowContrastColors).toEqual([]);
+    },
+  );
 });
 
 describe('getStaticWallpaperColors', () => {
