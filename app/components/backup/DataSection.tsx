@@ -9,6 +9,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { SectionTitle } from '../common/SectionTitle';
 import { DataActionSheet } from './DataActionSheet';
+import { SnapshotOffer } from './SnapshotOffer';
 
 export function DataSection(): ReactElement {
   const { dailySnapshot } = useRuntime();
@@ -24,6 +25,7 @@ export function DataSection(): ReactElement {
   return (
     <>
       <SectionTitle title="Your data" />
+      <SnapshotOffer />
       {hasSnapshotFailed && (
         <Notice
           colorRole="error"

@@ -22,7 +22,7 @@ export function ResetSheet({ onBackUp, onConfirm, onCancel }: ResetSheetProps): 
         <ListRow icon="image-outline" title="Wallpaper photo and safety copy" />
       </ListCard>
       <AppText variant="small" colorRole="secondaryText">
-        Focus and grayscale turn off. Backup files that you saved are kept.
+        Focus and grayscale turn off. Your backup files are kept.
       </AppText>
       <Button
         variant="secondary"

@@ -17,7 +17,7 @@ export function SnapshotOffer(): ReactElement | null {
   const { dailySnapshot } = useRuntime();
   const isOffered = useStore(dailySnapshot, (state) => state.isOffered);
   const { colors } = useTheme();
-  const actions = useDataActions();
+  const actions = useDataActions(dailySnapshot.closeOffer);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   if (!isOffered) {
@@ -59,9 +59,9 @@ export function SnapshotOffer(): ReactElement | null {
           isDestructive
           title="Discard the safety copy?"
           message="Your earlier habits, history, tasks and settings will be lost, unless you have a backup file."
-          confirmLabel="Discard"
+          confirmLabel="Discard for good"
           cancelLabel="Keep"
-          onConfirm={dailySnapshot.declineOffer}
+          onConfirm={dailySnapshot.closeOffer}
           onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}

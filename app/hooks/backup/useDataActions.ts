@@ -46,7 +46,7 @@ export interface DataActions {
 }
 
 /** Runs one data action at a time, and turns its result into a sheet or a snackbar message. */
-export function useDataActions(): DataActions {
+export function useDataActions(onRestored?: () => void): DataActions {
   const runtime = useRuntime();
   const { files } = runtime.services;
   const { showMessage } = runtime.stores.snackbar;
@@ -85,6 +85,14 @@ export function useDataActions(): DataActions {
     }
   }
 
+  async function restoreBackup({ data }: Backup): Promise<ReplaceResult> {
+    const result = await restoreData(runtime, data);
+    if (result.status === 'restored') {
+      onRestored?.();
+    }
+    return result;
+  }
+
   return {
     sheet,
     runningActionId,
@@ -92,7 +100,7 @@ export function useDataActions(): DataActions {
     saveHabitHistory: () => void runAction('export', () => exportHabitHistory(runtime)),
     reviewBackupFile: () => void runAction('restore', () => readBackup(files.pickDocument)),
     reviewSnapshot: () => void runAction('restore', () => readBackup(files.openSnapshot)),
-    confirmRestore: ({ data }) => void runAction('restore', () => restoreData(runtime, data)),
+    confirmRestore: (backup) => void runAction('restore', () => restoreBackup(backup)),
     requestReset: () => setSheet({ type: 'reset' }),
     confirmReset: () => void runAction('reset', () => resetData(runtime)),
     closeSheet: () => setSheet(null),

@@ -15,7 +15,6 @@ const SNAPSHOT_TEXT = createTestBackupText({ tasks: [createTestTask({ title: 'Ea
 
 async function startWithEmptyStorage(snapshotText = SNAPSHOT_TEXT) {
   const device = createTestDevice();
-  device.keyValueStorage.valuesByKey.clear();
   device.files.snapshotText = snapshotText;
   return { device, runtime: await startRuntime(device) };
 }
@@ -139,7 +138,7 @@ describe('the snapshot offer', () => {
   it('lets new data replace the snapshot once it is declined', async () => {
     const { device, runtime } = await startWithEmptyStorage();
     await enterNewData(runtime);
-    runtime.dailySnapshot.declineOffer();
+    runtime.dailySnapshot.closeOffer();
 
     await backgroundAndResume(device, runtime);
 
@@ -148,22 +147,18 @@ describe('the snapshot offer', () => {
 
   it('does not let an empty store replace the snapshot once it is declined', async () => {
     const { device, runtime } = await startWithEmptyStorage();
-    runtime.dailySnapshot.declineOffer();
+    runtime.dailySnapshot.closeOffer();
 
     await backgroundAndResume(device, runtime);
 
     expect(listSnapshotTitles(device)).toEqual(['Earlier']);
   });
 
-  it.each([
-    ['closes after a restore', false],
-    ['stays open after a failed restore', true],
-  ])('%s', async (_, isDiskFull) => {
-    const { device, runtime } = await startWithEmptyStorage();
-    device.keyValueStorage.setDiskFull(isDiskFull);
+  it('stays open after another backup is restored', async () => {
+    const { runtime } = await startWithEmptyStorage();
 
-    await restoreBackupText(runtime, SNAPSHOT_TEXT);
+    await restoreBackupText(runtime, createTestBackupText());
 
-    expect(runtime.dailySnapshot.getState().isOffered).toBe(isDiskFull);
+    expect(runtime.dailySnapshot.getState().isOffered).toBe(true);
   });
 });

@@ -19,7 +19,7 @@ export interface DailySnapshot extends ReadonlyStore<SnapshotState> {
   /** Writes today's snapshot, unless it has been written or the offer is open. */
   saveIfDue(): Promise<void>;
   /** Closes the offer, so that the next snapshot replaces the offered one. */
-  declineOffer(): void;
+  closeOffer(): void;
   waitUntilIdle(): Promise<void>;
 }
 
@@ -103,7 +103,7 @@ export function startDailySnapshot(
   return {
     ...store,
     saveIfDue: saveTask.requestRun,
-    declineOffer: allowOverwrite,
+    closeOffer: allowOverwrite,
     waitUntilIdle: () => offerTask.waitUntilIdle().then(saveTask.waitUntilIdle),
   };
 }

@@ -45,7 +45,8 @@ export async function restoreData(
   data: BackupData,
 ): Promise<ReplaceResult> {
   const { services, stores } = dependencies;
-  const snapshotRecord = { ...stores.snapshotRecord.getState().data, canOverwrite: true };
+  // An open snapshot offer stays open, because the snapshot may be newer than `data`.
+  const snapshotRecord = stores.snapshotRecord.getState().data;
   if (!(await replaceStoredData(dependencies, { ...data, snapshotRecord }))) {
     return createBackupRefusal('storageWriteFailure');
   }
