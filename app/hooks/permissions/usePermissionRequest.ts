@@ -15,34 +15,30 @@ interface PermissionRequest extends PermissionControl {
 export function usePermissionRequest(permissionId: PermissionId): PermissionRequest {
   const { services, stores } = useRuntime();
   const { isGranted, requestPermission } = usePermission(permissionId);
-  const [hasRequested, setHasRequested] = useState(false);
-  const [hasResult, setHasResult] = useState(false);
+  const [status, setStatus] = useState<'idle' | 'pending' | 'settled'>('idle');
 
   useEffect(
     () =>
       services.lifecycle.subscribe((isActive) => {
-        if (isActive && hasRequested) {
+        if (isActive && status === 'pending') {
           // Until the refresh resolves, `isGranted` still holds the status before the request.
-          void stores.permissions.refresh().then(() => setHasResult(true));
+          void stores.permissions.refresh().then(() => setStatus('settled'));
         }
       }),
-    [services, stores, hasRequested],
+    [services, stores, status],
   );
 
   function startRequest(): Promise<void> {
     // While the permission is granted the same page revokes it, which is not a request.
-    setHasRequested(!isGranted);
-    if (isGranted) {
-      setHasResult(false);
-    }
+    setStatus(isGranted ? 'idle' : 'pending');
     return requestPermission();
   }
 
   return {
     isGranted,
-    hasRequested,
-    hasSucceeded: hasResult && isGranted,
-    hasFailed: hasResult && !isGranted,
+    hasRequested: status !== 'idle',
+    hasSucceeded: status === 'settled' && isGranted,
+    hasFailed: status === 'settled' && !isGranted,
     requestPermission: startRequest,
   };
 }

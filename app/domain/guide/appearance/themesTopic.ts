@@ -12,7 +12,7 @@ export const THEMES_TOPIC: GuideTopic = {
     { kind: 'subheading', text: 'Theme' },
     {
       kind: 'paragraph',
-      text: 'A theme colors every screen in Tarn. Auto takes its accent color from your wallpaper. If the wallpaper can’t be read, it uses your own accent color.',
+      text: 'A theme colors every screen in Tarn. System follows your phone’s dark mode. Auto takes its accent color from your wallpaper. If the wallpaper can’t be read, it uses your own accent color.',
     },
     { kind: 'subheading', text: 'Color' },
     {
