@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 import { App } from '../../App';
 import { pressButton, renderApp, runAndSettle } from '../../test/support/renderApp';
 import { createTestDevice } from '../../test/support/testDevice';
@@ -13,12 +14,24 @@ function createDeviceThatFailsToRender() {
 }
 
 describe('RecoveryScreen', () => {
+  afterEach(() => {
+    jest.mocked(useColorScheme).mockReturnValue('light');
+  });
+
   it('opens an app after a rendering error', async () => {
     const { device } = await renderApp(createDeviceThatFailsToRender());
 
     await pressButton('Camera');
 
     expect(device.systemNavigation.getForegroundPackage()).toBe('com.example.camera');
+  });
+
+  it('follows the dark mode of the system', async () => {
+    jest.mocked(useColorScheme).mockReturnValue('dark');
+
+    await renderApp(createDeviceThatFailsToRender());
+
+    expect(screen.getByText('Tarn ran into a problem')).toHaveStyle({ color: '#FAFAFA' });
   });
 
   it('reloads Tarn on request', async () => {

@@ -23,6 +23,12 @@ export interface Palette {
 
 export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.52)';
 export const FLOATING_SHADOW = '0 8px 24px rgba(0, 0, 0, 0.14)';
+/** Keeps light text legible where it crosses a bright part of a dark wallpaper. */
+export const WALLPAPER_TEXT_SHADOW = {
+  textShadowColor: 'rgba(0, 0, 0, 0.7)',
+  textShadowOffset: { width: 0, height: 1 },
+  textShadowRadius: 5,
+};
 
 export const LIGHT_PALETTE: Palette = {
   isDark: false,

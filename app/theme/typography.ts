@@ -25,6 +25,7 @@ interface TextMetrics {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
+  fontVariant?: ['lining-nums'];
 }
 
 export interface ThemeFonts {
@@ -50,5 +51,7 @@ export function getTextStyle(variant: TextVariant, { display, body }: ThemeFonts
     fontFamily: display[weight],
     fontSize: scaledSize,
     lineHeight: kind === 'digits' ? lineHeight : Math.max(lineHeight, glyphHeight),
+    // Some serifs default to old-style digits, which rise and fall like lowercase letters.
+    fontVariant: ['lining-nums'],
   };
 }

@@ -28,6 +28,7 @@ export function ClockLine({
   const lineHeight = Math.ceil(scaledSize * font.minLineHeight);
   return (
     <AppText
+      variant="clock"
       colorRole="accent"
       isCentered={isCentered}
       allowFontScaling={false}
@@ -36,6 +37,7 @@ export function ClockLine({
         fontFamily: font[weight],
         fontSize: scaledSize,
         lineHeight,
+        height: lineHeight,
         marginVertical: (height - lineHeight) / 2,
       }}
     >

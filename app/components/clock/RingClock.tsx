@@ -9,7 +9,7 @@ import type { ClockFaceProps } from './clockFaceProps';
 import { ClockLine } from './ClockLine';
 
 const MINUTES_PER_DAY = 2 * HOURS_PER_HALF_DAY * MINUTES_PER_HOUR;
-const RATIOS = { diameter: 1.7, stroke: 0.075, digits: 0.42, dayPeriod: 0.17 };
+const RATIOS = { diameter: 1.7, stroke: 0.075, digits: 0.42, dayPeriod: 0.2 };
 
 /** The time inside a ring that fills from midnight to midnight. */
 export function RingClock({ time, size }: ClockFaceProps): ReactElement {

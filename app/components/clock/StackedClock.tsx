@@ -1,30 +1,42 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getClockText } from '../../domain/appearance/clockText';
 import { useLocale } from '../../hooks/useLocale';
 import type { ClockFaceProps } from './clockFaceProps';
 import { ClockLine } from './ClockLine';
-import { DayPeriodRow } from './DayPeriodRow';
+import { DayPeriodSpan } from './DayPeriodSpan';
 
-const FONT_SIZE_RATIO = 1.06;
-const LINE_HEIGHT_RATIO = 0.92;
-const DESCENDER_RATIO = 0.07;
-/** Wider than any two digits, since Android cuts a slanted one at the edge of its text box. */
-const WIDTH_RATIO = 1.46;
+const RATIOS = { digits: 1.04, lineHeight: 0.93, dayPeriod: 0.24, gap: 0.05 };
 
 export function StackedClock({ time, size }: ClockFaceProps): ReactElement {
-  const text = getClockText(time, useLocale());
+  const { hour, minute, prefix, suffix } = getClockText(time, useLocale());
   const lineProps = {
     weight: 'strong',
-    fontSize: size * FONT_SIZE_RATIO,
-    height: size * LINE_HEIGHT_RATIO,
+    fontSize: size * RATIOS.digits,
+    height: size * RATIOS.lineHeight,
   } as const;
+  const dayPeriodSize = size * RATIOS.dayPeriod;
+  const gap = size * RATIOS.gap;
   return (
-    <DayPeriodRow text={text} size={size}>
-      <View style={{ width: size * WIDTH_RATIO, paddingBottom: size * DESCENDER_RATIO }}>
-        <ClockLine {...lineProps}>{text.hour.padStart(2, '0')}</ClockLine>
-        <ClockLine {...lineProps}>{text.minute}</ClockLine>
+    <View style={[styles.row, { gap, paddingBottom: gap }]}>
+      {prefix !== '' && (
+        <ClockLine {...lineProps} fontSize={dayPeriodSize}>
+          {prefix}
+        </ClockLine>
+      )}
+      <View style={styles.digits}>
+        <ClockLine {...lineProps}>{hour.padStart(2, '0')}</ClockLine>
+        <ClockLine {...lineProps}>
+          {minute}
+          {suffix !== '' && <DayPeriodSpan fontSize={dayPeriodSize}>{` ${suffix}`}</DayPeriodSpan>}
+        </ClockLine>
       </View>
-    </DayPeriodRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  // Android would cut a slanted digit at the edge of a text box that only just holds it.
+  digits: { flexGrow: 1 },
+});

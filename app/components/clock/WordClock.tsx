@@ -6,7 +6,7 @@ import { ClockLine } from './ClockLine';
 
 const MINUTE_RATIOS = { fontSize: 0.39, height: 0.48 };
 const HOUR_RATIOS = { fontSize: 0.76, height: 0.82 };
-const DESCENDER_RATIO = 0.12;
+const DESCENDER_RATIO = 0.16;
 
 export function WordClock({ time, size }: ClockFaceProps): ReactElement {
   const { minutePhrase, hourName } = getClockWords(time);

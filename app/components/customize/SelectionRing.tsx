@@ -20,5 +20,5 @@ export function SelectionRing({ isSelected, radius, children }: SelectionRingPro
 
 const useStyles = createThemedStyles(({ colors }) => ({
   ring: { flexGrow: 1, padding: 2, borderWidth: 2, borderColor: 'transparent' },
-  selectedRing: { borderColor: colors.text },
+  selectedRing: { borderColor: colors.primary },
 }));

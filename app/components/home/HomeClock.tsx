@@ -14,6 +14,7 @@ import { WIDGET_TEXT_PROPS } from './widgetRow';
 const REGULAR_SIZE = 84;
 /** Leaves room for every widget and six favorites under the tallest style at 360x640. */
 const COMPACT_SIZE = 60;
+const DATE_TEXT_PROPS = { ...WIDGET_TEXT_PROPS, adjustsFontSizeToFit: true, isOnWallpaper: true };
 
 /** The time and the date. It is the only part of an idle Home that renders each minute. */
 export function HomeClock({ isCompact }: { isCompact: boolean }): ReactElement {
@@ -32,11 +33,11 @@ export function HomeClock({ isCompact }: { isCompact: boolean }): ReactElement {
       </View>
       <View style={styles.date}>
         {isRound && (
-          <AppText {...WIDGET_TEXT_PROPS} adjustsFontSizeToFit variant="section">
+          <AppText {...DATE_TEXT_PROPS} variant="section">
             {formatDate(today, 'weekday')}
           </AppText>
         )}
-        <AppText {...WIDGET_TEXT_PROPS} adjustsFontSizeToFit variant={dateVariant}>
+        <AppText {...DATE_TEXT_PROPS} variant={dateVariant}>
           {formatDate(today, isRound ? 'monthDay' : 'weekdayMonthDay')}
         </AppText>
       </View>
