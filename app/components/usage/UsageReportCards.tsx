@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { UsageReport } from '../../domain/usage/usageReport';
 import { formatCoverageNote } from '../../domain/usage/usageText';
 import { useSegmentSelection } from '../../hooks/usage/useSegmentSelection';
 import { useLocale } from '../../hooks/useLocale';
 import { useAppNavigation } from '../../navigation/routes';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 import { AppUsageList } from './AppUsageList';
 import { UsageChartCard } from './UsageChartCard';
 import { usageLayout } from './usageLayout';
@@ -24,19 +26,23 @@ export function UsageReportCards({ report }: { report: UsageReport }): ReactElem
       />
       <AppUsageList summary={selectedSegment ?? report} />
       {coverageNote !== null && (
-        <AppText variant="caption" colorRole="secondaryText" style={usageLayout.note}>
-          {coverageNote}
-        </AppText>
-      )}
-      {report.period === 'month' && (
-        <Button
-          isCompact
-          variant="plain"
-          icon="book-outline"
-          label="Why Month is by weeks"
-          onPress={() => navigation.navigate('GuideTopic', { topicId: 'screenTime' })}
-        />
+        <View style={[usageLayout.note, styles.noteRow]}>
+          <AppText variant="caption" colorRole="secondaryText" style={styles.noteText}>
+            {coverageNote}
+          </AppText>
+          <IconButton
+            icon="help-circle-outline"
+            accessibilityLabel="Open the screen time guide"
+            size={SPACING.xxl}
+            onPress={() => navigation.navigate('GuideTopic', { topicId: 'screenTime' })}
+          />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  noteRow: { flexDirection: 'row', alignItems: 'center' },
+  noteText: { flex: 1 },
+});
