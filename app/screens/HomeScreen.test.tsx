@@ -7,7 +7,12 @@ import {
   createDeviceWithFavorites,
   createDeviceWithSettings,
 } from '../../test/support/launcherScreens';
-import { pressButton, renderApp, runAndSettle } from '../../test/support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  runAndSettle,
+  seedFinishedOnboarding,
+} from '../../test/support/renderApp';
 import { startRuntime } from '../../test/support/testDevice';
 
 const HINT_TEXT = /Touch and hold one to add it here/;
@@ -95,6 +100,7 @@ describe('settings', () => {
 describe('an idle Home', () => {
   it('commits once a minute', async () => {
     const device = createDeviceWithFavorites(['Maps']);
+    seedFinishedOnboarding(device);
     const runtime = await startRuntime(device);
     const handleCommit = jest.fn();
     render(

@@ -13,6 +13,7 @@ import {
   pressControl,
   renderApp,
   runAndSettle,
+  seedFinishedOnboarding,
 } from '../../../test/support/renderApp';
 import { seedHabits } from '../../../test/support/seedHabits';
 import { createDeviceWithTasks } from '../../../test/support/seedTasks';
@@ -53,6 +54,7 @@ describe('the bell', () => {
   it('counts a new reminder in the single commit of the minute tick', async () => {
     const device = createDeviceWithTasks([createTestTask({ dueDate: TODAY })]);
     seedHabits(device, [createTestWaterHabit({ reminderTimes: ['14:09'] })]);
+    seedFinishedOnboarding(device);
     const runtime = await startRuntime(device);
     const onRender = jest.fn();
     render(

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { DEFAULT_SETTINGS, type Settings } from '../../../app/domain/settings/settings';
+import type { Settings } from '../../../app/domain/settings/settings';
 import { encodeValue } from '../../../app/storage/envelope';
+import { createOnboardedSettings } from '../../fixtures/settings';
 import { test } from '../phone';
 
 function restartWithSettings(page: Page, changes: Partial<Settings>) {
@@ -9,7 +10,7 @@ function restartWithSettings(page: Page, changes: Partial<Settings>) {
       await window.tarnPreview.device.keyValueStorage.multiSet([['settings', value]]);
       window.tarnPreview.restartProcess();
     },
-    encodeValue({ ...DEFAULT_SETTINGS, ...changes }),
+    encodeValue({ ...createOnboardedSettings(), ...changes }),
   );
 }
 
