@@ -14,15 +14,15 @@ export function AccentPicker(): ReactElement {
   const hexField = useHexColorField(color, pickColor);
   return (
     <>
-      <AppText aria-live="polite" variant="small" colorRole="secondaryText">
-        {statusText}
-      </AppText>
       <OptionGrid accessibilityLabel="Accent color">
         {swatches.map((swatch) => (
           <AccentSwatchOption key={swatch.name} swatch={swatch} onPick={pickColor} />
         ))}
       </OptionGrid>
       <AccentSliders color={color} onPick={pickColor} />
+      <AppText aria-live="polite" variant="small" colorRole="secondaryText">
+        {statusText}
+      </AppText>
       <TextField
         accessibilityLabel="Hex color"
         autoCapitalize="characters"

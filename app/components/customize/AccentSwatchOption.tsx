@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { AccentSwatch } from '../../hooks/customize/useAccentPicker';
-import { getForegroundColor } from '../../theme/colorUtilities';
+import { getForegroundColor, getTintColor } from '../../theme/colorUtilities';
+import { createThemedStyles } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
@@ -19,6 +20,7 @@ export function AccentSwatchOption({
   swatch: { name, color, value, isSelected },
   onPick,
 }: AccentSwatchOptionProps): ReactElement {
+  const styles = useStyles();
   return (
     <PressableScale
       role="radio"
@@ -38,7 +40,7 @@ export function AccentSwatchOption({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   option: { width: '16.66%', alignItems: 'center' },
   disc: {
     width: DISC_SIZE,
@@ -46,5 +48,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,
+    // Outlines a swatch that has the color of the screen.
+    borderWidth: 1,
+    borderColor: getTintColor(colors.text),
   },
-});
+}));

@@ -53,7 +53,7 @@ export function ClockPicker(): ReactElement {
           );
         })}
       </OptionGrid>
-      <AppText variant="captionStrong" colorRole="secondaryText">
+      <AppText variant="smallStrong" colorRole="secondaryText">
         Time format
       </AppText>
       <TimeFormatPicker />

@@ -49,7 +49,7 @@ export function useAccentPicker(): AccentPickerState {
     if (color !== colors.accent) {
       return `Shown ${isDark ? 'lighter' : 'darker'} on Home, so that it stays readable.`;
     }
-    return 'For the clock and every widget.';
+    return 'Colors the clock and every widget on Home.';
   }
 
   return {
