@@ -47,6 +47,7 @@ export function CustomizeScreen(): ReactElement {
       <View style={styles.preview}>{screenSize && <HomePreview screenSize={screenSize} />}</View>
       <View style={styles.tabs}>
         <SegmentedControl<TabId>
+          isProportional
           accessibilityLabel="What to customize"
           options={TABS}
           selectedValue={tabId}

@@ -9,6 +9,8 @@ interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
+  /** Sizes each segment by its label, for labels that equal shares would cut. */
+  isProportional?: boolean;
   onSelect(value: Value): void;
 }
 
@@ -16,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   accessibilityLabel,
   options,
   selectedValue,
+  isProportional = false,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -28,7 +31,11 @@ export function SegmentedControl<Value extends string>({
           aria-selected={value === selectedValue}
           hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
           onPress={() => onSelect(value)}
-          style={[styles.segment, value === selectedValue && styles.selectedSegment]}
+          style={[
+            styles.segment,
+            isProportional ? styles.proportionalWidth : styles.equalWidth,
+            value === selectedValue && styles.selectedSegment,
+          ]}
         >
           <AppText
             adjustsFontSizeToFit
@@ -52,12 +59,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
     minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.cell,
   },
+  equalWidth: { flex: 1 },
+  proportionalWidth: { flexGrow: 1, flexShrink: 1 },
   selectedSegment: { backgroundColor: colors.primary },
 }));
