@@ -1,9 +1,9 @@
-import { connectBrowserPhotos } from './browserPhotos';
-import { connectBrowserFiles } from './browserFiles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PERMISSION_IDS } from '../app/domain/permissions/permission';
 import { createFakeDevice, type FakeDevice } from '../test/fakes/fakeDevice';
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../test/fakes/fakeLocalization';
+import { connectBrowserFiles } from './browserFiles';
+import { connectBrowserPhotos } from './browserPhotos';
 import { addSampleUsage } from './scenarios/sampleUsage';
 import { createScenario, type Scenario } from './scenarios/scenarios';
 

@@ -43,6 +43,8 @@ export interface Collection<Data, Key extends string = string> {
   key: Key;
   schema: z.ZodType<Data>;
   defaultData: Data;
+  /** Replaces the damaged parts of a stored value, where `defaultData` would be wrong for that. */
+  recoveryData?: Data;
 }
 
 export const HABIT_LOG_KEY_PREFIX = 'habitLogs/';
@@ -51,6 +53,8 @@ export const SETTINGS_COLLECTION: Collection<Settings, 'settings'> = {
   key: 'settings',
   schema: settingsSchema,
   defaultData: DEFAULT_SETTINGS,
+  // Damaged settings are not a first launch, so Home opens.
+  recoveryData: { ...DEFAULT_SETTINGS, onboardingDone: true },
 };
 
 export const HABITS_COLLECTION: Collection<Habit[], 'habits'> = {

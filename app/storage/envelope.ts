@@ -16,21 +16,21 @@ export function encodeValue(data: unknown): string {
 }
 
 export function decodeValue<Data>(
-  { schema, defaultData }: Collection<Data>,
+  { schema, defaultData, recoveryData = defaultData }: Collection<Data>,
   rawValue: string,
 ): DecodeResult<Data> {
   let envelope: z.infer<typeof envelopeSchema>;
   try {
     envelope = envelopeSchema.parse(JSON.parse(rawValue));
   } catch {
-    return { status: 'damaged', data: defaultData };
+    return { status: 'damaged', data: recoveryData };
   }
   if (envelope.schemaVersion > SCHEMA_VERSION) {
     return { status: 'newerVersion' };
   }
   const result = schema.safeParse(envelope.data);
   if (!result.success) {
-    return { status: 'damaged', data: salvageData(schema, envelope.data, defaultData) };
+    return { status: 'damaged', data: salvageData(schema, envelope.data, recoveryData) };
   }
   return { status: 'valid', data: result.data };
 }

@@ -34,6 +34,7 @@ export interface TasksStore extends CollectionStore<Task[]> {
   deleteTasks(predicate: (task: Task) => boolean): number;
   /** Restores the latest series of deletions that were each under 5 s apart. */
   undoDeletions(): TaskResult;
+  clearUndoHistory(): void;
 }
 
 export function createTasksStore(database: Database, clock: Clock): TasksStore {
@@ -97,11 +98,24 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
     return deletedTasks.length;
   }
 
+  function clearUndoHistory(): void {
+    deletedTasks = [];
+  }
+
   function undoDeletions(): TaskResult {
     const tasks = restoreTasks(getTasks(), deletedTasks);
-    deletedTasks = [];
+    clearUndoHistory();
     return saveWithinLimits(tasks, 'Nothing was restored.');
   }
 
-  return { ...store, newTaskDraft, addTask, editTask, setTaskDone, deleteTasks, undoDeletions };
+  return {
+    ...store,
+    newTaskDraft,
+    addTask,
+    editTask,
+    setTaskDone,
+    deleteTasks,
+    undoDeletions,
+    clearUndoHistory,
+  };
 }

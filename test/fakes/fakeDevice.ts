@@ -1,6 +1,3 @@
-import { createFakeWallpaperPhotos, type FakeWallpaperPhotos } from './fakeWallpaperPhotos';
-import { createFakeSystemBars, type FakeSystemBars } from './fakeSystemBars';
-import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import type { InstalledApp } from '../../app/domain/apps/installedApp';
 import type { DeviceLocale } from '../../app/domain/common/deviceLocale';
 import type { PermissionId } from '../../app/domain/permissions/permission';
@@ -9,6 +6,7 @@ import { createFakeBroadcasts } from './fakeBroadcasts';
 import { createFakeClipboard, type FakeClipboard } from './fakeClipboard';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeDateTimePicker, type FakeDateTimePicker } from './fakeDateTimePicker';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeForegroundWatcher, type FakeForegroundWatcher } from './fakeForegroundWatcher';
 import { createFakeGrayscale, type FakeGrayscale } from './fakeGrayscale';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
@@ -19,7 +17,9 @@ import { createFakeLocalization, type FakeLocalization } from './fakeLocalizatio
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
 import { createFakeProcess } from './fakeProcess';
+import { createFakeSystemBars, type FakeSystemBars } from './fakeSystemBars';
 import { createFakeUsageSource, type FakeUsageSource } from './fakeUsageSource';
+import { createFakeWallpaperPhotos, type FakeWallpaperPhotos } from './fakeWallpaperPhotos';
 import { createFakeWindowManager, type FakeWindowManager } from './fakeWindowManager';
 
 export interface FakeDeviceOptions {

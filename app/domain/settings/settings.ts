@@ -1,7 +1,16 @@
-import { appearanceSettingsSchema, DEFAULT_APPEARANCE_SETTINGS } from '../appearance/appearanceSettings';
-import { DEFAULT_ONBOARDING_SETTINGS, onboardingSettingsSchema } from '../onboarding/onboardingSettings';
-import { DEFAULT_WALLPAPER_SETTINGS, wallpaperSettingsSchema } from '../wallpapers/wallpaperSettings';
 import { z } from 'zod';
+import {
+  appearanceSettingsSchema,
+  DEFAULT_APPEARANCE_SETTINGS,
+} from '../appearance/appearanceSettings';
+import {
+  DEFAULT_ONBOARDING_SETTINGS,
+  onboardingSettingsSchema,
+} from '../onboarding/onboardingSettings';
+import {
+  DEFAULT_WALLPAPER_SETTINGS,
+  wallpaperSettingsSchema,
+} from '../wallpapers/wallpaperSettings';
 
 /** One-time suggestions. A dismissed one is not shown again. */
 const HINT_IDS = ['waterReminders', 'favorites', 'homeGestures'] as const;
@@ -9,9 +18,9 @@ const HINT_IDS = ['waterReminders', 'favorites', 'homeGestures'] as const;
 export type HintId = (typeof HINT_IDS)[number];
 
 export const settingsSchema = z.object({
- ...appearanceSettingsSchema.shape,
- ...onboardingSettingsSchema.shape,
- ...wallpaperSettingsSchema.shape,
+  ...appearanceSettingsSchema.shape,
+  ...onboardingSettingsSchema.shape,
+  ...wallpaperSettingsSchema.shape,
   /** null follows the phone's setting. */
   use24h: z.boolean().nullable(),
   /** null follows the phone's locale. */
@@ -25,9 +34,9 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type VolumeUnit = NonNullable<Settings['volumeUnit']>;
 
 export const DEFAULT_SETTINGS: Settings = {
- ...DEFAULT_APPEARANCE_SETTINGS,
- ...DEFAULT_ONBOARDING_SETTINGS,
- ...DEFAULT_WALLPAPER_SETTINGS,
+  ...DEFAULT_APPEARANCE_SETTINGS,
+  ...DEFAULT_ONBOARDING_SETTINGS,
+  ...DEFAULT_WALLPAPER_SETTINGS,
   use24h: null,
   volumeUnit: null,
   widgets: { habits: true, tasks: true, focus: true },

@@ -6,6 +6,7 @@ export type TimeOfDay = string;
 
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_HOUR = MS_PER_MINUTE * MINUTES_PER_HOUR;
 
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);

@@ -13,8 +13,7 @@ export type ReplaceResult = { status: 'restored' | 'reset'; didCleanUp: boolean 
 function clearTransientState({ habitDraftCache, snackbar, tasks }: AppStores): void {
   habitDraftCache.clear();
   tasks.newTaskDraft.setState(EMPTY_TASK_DRAFT);
-  // Empties the undo list. `replaceAll` discards the tasks that this brings back.
-  tasks.undoDeletions();
+  tasks.clearUndoHistory();
   snackbar.dismissMessage();
 }
 

@@ -1,11 +1,9 @@
-import { androidWallpaperPhotos } from './androidWallpaperPhotos';
-import { androidSystemBars } from './androidSystemBars';
-import { androidFiles } from './androidFiles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../AppServices';
 import { androidClipboard } from './androidClipboard';
 import { androidClock } from './androidClock';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { androidFiles } from './androidFiles';
 import { androidForegroundWatcher } from './androidForegroundWatcher';
 import { androidGrayscale } from './androidGrayscale';
 import { androidHaptics } from './androidHaptics';
@@ -14,8 +12,10 @@ import { androidLifecycle } from './androidLifecycle';
 import { androidLocalization } from './androidLocalization';
 import { androidNotifier } from './androidNotifier';
 import { androidPermissions } from './androidPermissions';
+import { androidSystemBars } from './androidSystemBars';
 import { androidSystemNavigation } from './androidSystemNavigation';
 import { androidUsageSource } from './androidUsageSource';
+import { androidWallpaperPhotos } from './androidWallpaperPhotos';
 
 export function createAndroidServices(): AppServices {
   return {
