@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getClockText, HOURS_PER_HALF_DAY } from '../../domain/appearance/clockText';
-import { MINUTES_PER_HOUR, toMinuteOfDay } from '../../domain/time/timeOfDay';
+import { getClockText } from '../../domain/appearance/clockText';
+import { MINUTES_PER_DAY, toMinuteOfDay } from '../../domain/time/timeOfDay';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../theme/theme';
 import { ProgressRing } from '../common/ProgressRing';
 import type { ClockFaceProps } from './clockFaceProps';
 import { ClockLine } from './ClockLine';
 
-const MINUTES_PER_DAY = 2 * HOURS_PER_HALF_DAY * MINUTES_PER_HOUR;
 const RATIOS = { diameter: 1.7, stroke: 0.075, digits: 0.42, dayPeriod: 0.2 };
 
 /** The time inside a ring that fills from midnight to midnight. */

@@ -6,10 +6,9 @@ import {
   toDateKey,
   toDayIndex,
 } from '../time/calendar';
-import { MINUTES_PER_HOUR, toEpochMs, toMinuteOfDay, toTimeOfDay } from '../time/timeOfDay';
+import { MINUTES_PER_DAY, toEpochMs, toMinuteOfDay, toTimeOfDay } from '../time/timeOfDay';
 import type { GrayscaleSchedule, WeeklyWindow } from './grayscaleSchedule';
 
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const SUNDAY = 0;
 /** Last week's final interval can still be open, and the next start can be in next week. */
 const WEEK_OFFSETS = [-1, 0, 1];

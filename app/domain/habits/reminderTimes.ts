@@ -4,13 +4,18 @@ import {
   type IntegerRange,
   parseIntegerText,
 } from '../common/integerRange';
-import { MINUTES_PER_HOUR, type TimeOfDay, toMinuteOfDay, toTimeOfDay } from '../time/timeOfDay';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  type TimeOfDay,
+  toMinuteOfDay,
+  toTimeOfDay,
+} from '../time/timeOfDay';
 import { type Habit, MAX_REMINDERS_PER_HABIT, MAX_TOTAL_REMINDERS } from './habit';
 import { type HabitDay, isDayUnfinished } from './habitDay';
 import { countReminders } from './habitEdits';
 import { createRefusal } from './habitRefusal';
 
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const ROUNDING_STEP_MINUTES = 5;
 
 /** The inputs of "Spread over the day". */
