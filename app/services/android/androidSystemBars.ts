@@ -1,11 +1,11 @@
-import { NavigationBar } from 'expo-navigation-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { launcherModule } from '../../../modules/launcher';
 import type { SystemBars } from '../SystemBars';
 
 export const androidSystemBars: SystemBars = {
   setAppearance({ isDark, windowColor }) {
-    // The style names the color of the buttons, not that of the bar.
-    NavigationBar.setStyle(isDark ? 'light' : 'dark');
+    // expo-navigation-bar skips a style that it has already sent, even to an earlier activity.
+    void launcherModule.setLightNavigationBar(!isDark);
     void setBackgroundColorAsync(windowColor);
   },
 };
