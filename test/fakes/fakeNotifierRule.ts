@@ -1,11 +1,17 @@
 import { getReminderDate } from '../../app/domain/reminders/reminderOccurrence';
 import { type HabitPolicy, isReminderAllowed } from '../../app/domain/reminders/reminderPolicy';
 import type { DateKey } from '../../app/domain/time/calendar';
-import { MS_PER_HOUR, type TimeOfDay, toEpochMs } from '../../app/domain/time/timeOfDay';
+import {
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  type TimeOfDay,
+  toEpochMs,
+} from '../../app/domain/time/timeOfDay';
 
 // Mirrors DeliveryRule.kt in modules/reminders. Both are tested on delivery-cases.csv.
 
-const MAX_ALARM_DRIFT_MS = MS_PER_HOUR;
+const MAX_CLOCK_SKEW_MS = MS_PER_MINUTE;
+const MAX_ALARM_DELAY_MS = MS_PER_HOUR;
 
 export type DeliveryEvent = 'alarm' | 'reschedule';
 
@@ -25,9 +31,9 @@ function isDue(
 ): boolean {
   const delayMs = nowMs - occurrenceMs;
   if (event === 'alarm') {
-    return delayMs >= -MAX_ALARM_DRIFT_MS;
+    return delayMs >= -MAX_CLOCK_SKEW_MS;
   }
-  return scheduledAtMs < occurrenceMs && delayMs >= 0 && delayMs < MAX_ALARM_DRIFT_MS;
+  return scheduledAtMs < occurrenceMs && delayMs >= 0 && delayMs < MAX_ALARM_DELAY_MS;
 }
 
 /** Returns the date that `event` delivers `reminder` for, or null if it stays silent. */
