@@ -8,7 +8,8 @@ export interface ForegroundWatcher {
   listProtectedPackages(): string[];
   /**
    * Returns, once, the blocked package for which the service brought Tarn forward, or null. It is
-   * synchronous so that a Home press can be attributed before anything navigates.
+   * synchronous so that a Home press can be attributed before anything navigates. A request expires
+   * after 30 s.
    */
   consumeBlockRequest(): string | null;
 }

@@ -5,6 +5,7 @@ import type { FakeSystem } from './fakeSystem';
 import { TARN_PACKAGE_NAME } from './fakeWindowManager';
 
 const PROTECTED_PACKAGES = [TARN_PACKAGE_NAME, SETTINGS_PACKAGE_NAME, 'com.example.phone'];
+const REQUEST_TIMEOUT_MS = 30_000;
 
 /** Like the service, it keeps its policy and goes on blocking while JavaScript is dead. */
 export interface FakeForegroundWatcher extends ForegroundWatcher {
@@ -17,6 +18,7 @@ export function createFakeForegroundWatcher(system: FakeSystem): FakeForegroundW
   let policy: BlockingPolicy | null = null;
   let blockUntilElapsedMs = 0;
   let pendingBlockedPackage: string | null = null;
+  let requestExpiresAtElapsedMs = 0;
 
   function shouldBlockPackage(packageName: string): boolean {
     return (
@@ -34,6 +36,7 @@ export function createFakeForegroundWatcher(system: FakeSystem): FakeForegroundW
       return;
     }
     pendingBlockedPackage = packageName;
+    requestExpiresAtElapsedMs = clock.getElapsedMs() + REQUEST_TIMEOUT_MS;
     if (permissions.hasPermission('homeRole')) {
       windowManager.pressHome();
     } else {
@@ -55,7 +58,7 @@ export function createFakeForegroundWatcher(system: FakeSystem): FakeForegroundW
     consumeBlockRequest() {
       const packageName = pendingBlockedPackage;
       pendingBlockedPackage = null;
-      return packageName;
+      return clock.getElapsedMs() < requestExpiresAtElapsedMs ? packageName : null;
     },
     getPolicy: () => policy,
   };

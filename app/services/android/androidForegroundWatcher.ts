@@ -12,6 +12,6 @@ export const androidForegroundWatcher: ForegroundWatcher = {
 };
 
 export const accessibilityPermission: AndroidPermission = {
-  isGranted: () => appBlockerModule.isServiceConnected(),
+  isGranted: () => appBlockerModule.isServiceAvailable(),
   request: () => appBlockerModule.openAccessibilitySettings(),
 };
