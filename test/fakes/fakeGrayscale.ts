@@ -77,6 +77,7 @@ export function createFakeGrayscale({ broadcasts, clock, permissions }: FakeSyst
     },
     setZenRuleSupported(value) {
       isZenRuleSupported = value;
+      permissions.setSettingsPageAvailable('grayscale', value);
     },
     setRefusing(value) {
       isRefusing = value;

@@ -10,6 +10,8 @@ export type SettingsPage = PermissionId | SystemSettingsScreen;
 export interface FakePermissions extends Permissions {
   hasPermission(permissionId: PermissionId): boolean;
   setGranted(permissionId: PermissionId, isGranted: boolean): void;
+  /** With false, opening `page` rejects, as it does on a phone that has no such screen. */
+  setSettingsPageAvailable(page: SettingsPage, isAvailable: boolean): void;
   /** Returns the system settings page that Tarn opened, while it is in the foreground. */
   getOpenSettingsPage(): SettingsPage | null;
 }
@@ -20,9 +22,13 @@ export function createFakePermissions(
   initiallyGrantedIds: readonly PermissionId[],
 ): FakePermissions {
   const grantedIds = new Set(initiallyGrantedIds);
+  const availabilityByPage = new Map<SettingsPage, boolean>();
   let openSettingsPage: SettingsPage | null = null;
 
   async function openPage(page: SettingsPage): Promise<void> {
+    if (availabilityByPage.get(page) === false) {
+      throw new Error(`The device has no settings page for ${page}`);
+    }
     windowManager.setForegroundPackage(SETTINGS_PACKAGE_NAME);
     openSettingsPage = page;
   }
@@ -43,6 +49,9 @@ export function createFakePermissions(
         grantedIds.delete(permissionId);
       }
       broadcasts.sendBroadcast('permissionChanged');
+    },
+    setSettingsPageAvailable(page, isAvailable) {
+      availabilityByPage.set(page, isAvailable);
     },
     getOpenSettingsPage: () => openSettingsPage,
   };
