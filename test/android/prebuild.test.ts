@@ -77,6 +77,37 @@ describe('the starting window', () => {
   });
 });
 
+describe('the accent of system dialogs', () => {
+  it('is set in AppTheme', async () => {
+    const styles = await readXml('main/res/values/styles.xml');
+
+    expect(AndroidConfig.Styles.getStylesGroupAsObject(styles, { name: 'AppTheme' })).toMatchObject(
+      {
+        colorAccent: '@color/colorAccent',
+      },
+    );
+  });
+
+  it.each([
+    ['values', '#B45309'],
+    ['values-night', '#F0A03C'],
+  ])('takes its color in %s as %s', async (directory, expectedColor) => {
+    const colors = await readXml(`main/res/${directory}/colors.xml`);
+
+    expect(AndroidConfig.Colors.getColorsAsObject(colors).colorAccent).toBe(expectedColor);
+  });
+});
+
+describe('the layout direction', () => {
+  it('stays left to right, because all text is in English', async () => {
+    const { resources } = await readXml('main/res/values/strings.xml');
+
+    const setting = resources.string.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL');
+
+    expect(setting._).toBe('false');
+  });
+});
+
 describe('permissions', () => {
   it('removes INTERNET from release builds', async () => {
     const releaseManifest = await readXml('release/AndroidManifest.xml');
@@ -128,8 +159,18 @@ describe('privacy', () => {
 });
 
 describe('the Gradle project', () => {
-  it.each(['android.minSdkVersion=29', 'AsyncStorage_db_size_in_MB=64'])('sets %s', (property) => {
+  it.each([
+    'android.minSdkVersion=29',
+    'AsyncStorage_db_size_in_MB=64',
+    'org.gradle.jvmargs=-Xmx4096m -XX:MaxMetaspaceSize=1536m',
+  ])('sets %s', (property) => {
     expect(readText(projectDirectory, 'android/gradle.properties').split('\n')).toContain(property);
+  });
+
+  it('keeps the class names from which Expo derives error codes', () => {
+    const rules = readText(projectDirectory, 'android/app/proguard-rules.pro');
+
+    expect(rules).toContain('-keep class * extends expo.modules.kotlin.exception.CodedException');
   });
 
   it('has the application id app.tarn.launcher', () => {

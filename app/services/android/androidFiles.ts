@@ -5,6 +5,7 @@ import type { Files, ReadableFile } from '../Files';
 const SNAPSHOT_NAME = 'snapshot.json';
 const TEMPORARY_SNAPSHOT_NAME = 'snapshot.json.tmp';
 
+/** Expo derives this code from a Kotlin class name, which a ProGuard rule in app.json preserves. */
 const cancellationSchema = z.object({ code: z.literal('ERR_PICKER_CANCELLED') });
 
 async function pickDirectory(): Promise<Directory | null> {

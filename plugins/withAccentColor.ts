@@ -1,0 +1,40 @@
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+} from 'expo/config-plugins';
+
+interface Options {
+  lightColor: string;
+  darkColor: string;
+}
+
+const { Colors, Styles } = AndroidConfig;
+const COLOR_NAME = 'colorAccent';
+
+const withColorResources: ConfigPlugin<Options> = (config, { lightColor, darkColor }) => {
+  const configWithLightColor = withAndroidColors(config, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name: COLOR_NAME, value: lightColor }),
+  }));
+  return withAndroidColorsNight(configWithLightColor, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name: COLOR_NAME, value: darkColor }),
+  }));
+};
+
+/** Colors the date and time dialogs and the text selection handles, which default to teal. */
+const withAccentColor: ConfigPlugin<Options> = (config, options) =>
+  withAndroidStyles(withColorResources(config, options), (mod) => ({
+    ...mod,
+    modResults: Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: COLOR_NAME,
+      value: `@color/${COLOR_NAME}`,
+    }),
+  }));
+
+export default withAccentColor;
