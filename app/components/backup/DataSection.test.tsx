@@ -90,9 +90,20 @@ describe('DataSection', () => {
     },
   );
 
-  it('returns to Onboarding after a reset', async () => {
-    await openSettings();
+  it('deletes nothing when the second tap of a double tap lands on the confirm button', async () => {
+    const { device, runtime } = await openSettings();
     await pressButton(/^Reset/);
+    await runAndSettle(() => device.clock.advance(300));
+
+    await pressButton('Delete everything');
+
+    expect(listTaskTitles(runtime)).toEqual(['Old']);
+  });
+
+  it('returns to Onboarding after a reset', async () => {
+    const { device } = await openSettings();
+    await pressButton(/^Reset/);
+    await runAndSettle(() => device.clock.advance(600));
 
     await pressButton('Delete everything');
 

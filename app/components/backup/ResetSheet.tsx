@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
+import { useHasElapsed } from '../../hooks/backup/useHasElapsed';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+
+/** The confirm button can open under the finger, where a double tap on Reset would press it. */
+const CONFIRM_DELAY_MS = 600;
 
 interface ResetSheetProps {
   onBackUp(): void;
@@ -13,6 +17,7 @@ interface ResetSheetProps {
 }
 
 export function ResetSheet({ onBackUp, onConfirm, onCancel }: ResetSheetProps): ReactElement {
+  const canConfirm = useHasElapsed(CONFIRM_DELAY_MS);
   return (
     <Sheet title="Reset Tarn?" subtitle="All of this is deleted for good." onClose={onCancel}>
       <ListCard>
@@ -32,7 +37,12 @@ export function ResetSheet({ onBackUp, onConfirm, onCancel }: ResetSheetProps): 
       />
       <ButtonRow
         secondary={{ label: 'Cancel', onPress: onCancel }}
-        primary={{ label: 'Delete everything', variant: 'destructive', onPress: onConfirm }}
+        primary={{
+          label: 'Delete everything',
+          variant: 'destructive',
+          isDisabled: !canConfirm,
+          onPress: onConfirm,
+        }}
       />
     </Sheet>
   );
