@@ -36,9 +36,9 @@ export function LakeScene({ variant }: SceneProps): ReactElement {
       <GradientPath d={ORB} colors={colors.orb} />
       {ridges}
       <GradientPath d={WATER} colors={colors.water} />
-      <G transform={REFLECTION_TRANSFORM} opacity={0.4}>
-        {ridges}
-      </G>
+      <G transform={REFLECTION_TRANSFORM}>{ridges}</G>
+      {/* Fades the reflection. On Android, a group with `opacity` retains a screen-sized bitmap. */}
+      <GradientPath d={WATER} colors={colors.water} fillOpacity={0.6} />
       <Path d={createRipplesPath(26, GLITTER_AREA)} fill={colors.orb[0]} fillOpacity={0.75} />
       <Path d={createRipplesPath(20, RIPPLE_AREA)} fill={colors.glow} fillOpacity={0.4} />
     </SceneCanvas>

@@ -13,29 +13,28 @@ uniform float isDaytime;
 
 const float3 SUN = float3(1.0, 0.99, 0.92);
 const float3 SUN_GLOW = float3(1.0, 0.9, 0.62);
-const float SUN_RADIUS = 0.05;
-const float SUN_PEAK_Y = 0.72;
+const float SUN_RADIUS = 0.044;
 const float3 MOON = float3(0.93, 0.91, 0.82);
 const float3 MOON_GLOW = float3(0.14, 0.17, 0.24);
 const float MOON_RADIUS = 0.036;
-// The moon is as light as the text at night, so it stays low, where Home has little text.
-const float MOON_PEAK_Y = 0.54;
+// The arc passes above the mountains and below Home's favorites.
+const float PEAK_Y = 0.54;
 const float RISE_Y = 0.345;
 const float3 FOREST_TINT = float3(0.5, 0.68, 0.62);
 
-float2 getArcPosition(float peakY) {
-  return float2(0.76 * (arcProgress - 0.5), mix(RISE_Y, peakY, sin(0.5 * TAU * arcProgress)));
+float2 getArcPosition() {
+  return float2(0.76 * (arcProgress - 0.5), mix(RISE_Y, PEAK_Y, sin(0.5 * TAU * arcProgress)));
 }
 
 float3 drawSun(float3 color, float2 point) {
-  float offset = distance(point, getArcPosition(SUN_PEAK_Y)) - SUN_RADIUS;
+  float offset = distance(point, getArcPosition()) - SUN_RADIUS;
   color = mix(color, SUN, 0.45 * exp(-5.0 * max(offset, 0.0)));
   color = mix(color, SUN_GLOW, 0.85 * exp(-20.0 * max(offset, 0.0)));
   return mix(color, SUN, getCoverage(0.5 * offset));
 }
 
 float3 drawMoonAndStars(float3 color, float2 point) {
-  float2 fromMoon = point - getArcPosition(MOON_PEAK_Y);
+  float2 fromMoon = point - getArcPosition();
   float disk = getCoverage(length(fromMoon) - MOON_RADIUS);
   float darkness = fadeOut(0.08, 0.42, color.r);
   color += (getStarLight(point) + getMeteorLight(point)) * darkness * (1.0 - disk);
