@@ -9,13 +9,15 @@ import { getThemePalette } from '../theme/themeCatalog';
 import { useLoadedFont } from './customize/useLoadedFont';
 import { useRequestedAccent } from './customize/useRequestedAccent';
 import { useSettings } from './useSettings';
+import { useWallpaperColors } from './wallpapers/useWallpaperColors';
 
 /** Returns the theme; null only at start-up, until the first fonts have loaded or failed. */
 export function useAppTheme(): Theme | null {
   const themeId = useSettings((settings) => settings.themeId);
   const fontId = useSettings((settings) => settings.fontId);
   const palette = getThemePalette(themeId, useColorScheme() === 'dark');
-  const accent = getLegibleColor(useRequestedAccent(palette) ?? palette.colors.accent, palette);
+  const { dominantColor } = useWallpaperColors(palette);
+  const accent = getLegibleColor(useRequestedAccent(palette, dominantColor), palette);
   const font = useLoadedFont(FONT_CATALOG[fontId]);
   const bodyFont = useLoadedFont(BODY_FONT);
   const [areIconsLoaded, iconError] = useFonts(Ionicons.font);

@@ -75,6 +75,26 @@ describe('the accent picker', () => {
     expect(screen.getByText('Shown darker on Home, so that it stays readable.')).toBeOnTheScreen();
   });
 
+  it('keeps a swatch selected when Home turns dark', async () => {
+    await pressControl('radio', 'Neutral');
+    await pressControl('tab', 'Theme');
+
+    await pressControl('radio', 'Ink');
+    await pressControl('tab', 'Color');
+
+    expect(screen.getByRole('radio', { name: 'Neutral' })).toBeChecked();
+  });
+
+  it('shows the bright shade of a swatch when Home turns dark', async () => {
+    await pressControl('radio', 'Neutral');
+    await pressControl('tab', 'Theme');
+
+    await pressControl('radio', 'Ink');
+    await pressButton('Back');
+
+    expect(getClockDigits()).toHaveStyle({ color: '#FAFAFA' });
+  });
+
   it('turns Auto off', async () => {
     await pressControl('tab', 'Theme');
     await pressControl('switch', 'Auto');

@@ -17,9 +17,9 @@ describe('the accent color', () => {
     await pressControl('radio', 'Blue');
     await pressButton('Back');
 
-    expect(getClockDigits()).toHaveStyle({ color: '#1D58CF' });
-    expect(getButtonIcon('Log Water')).toHaveStyle({ color: '#1D58CF' });
-    expect(getButtonIcon('Add a task')).toHaveStyle({ color: '#1D58CF' });
-    expect(getButtonIcon(/^Start/)).toHaveStyle({ color: '#1D58CF' });
+    expect(getClockDigits()).toHaveStyle({ color: '#0059E8' });
+    expect(getButtonIcon('Log Water')).toHaveStyle({ color: '#0059E8' });
+    expect(getButtonIcon('Add a task')).toHaveStyle({ color: '#0059E8' });
+    expect(getButtonIcon(/^Start/)).toHaveStyle({ color: '#0059E8' });
   });
 });

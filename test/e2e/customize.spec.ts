@@ -39,7 +39,15 @@ test.describe('Customize at 360x640', () => {
   test('picks a color with a drag on the hue slider', async ({ phone, page }) => {
     await selectTab(page, 'Color');
 
-    await phone.swipeFrom(page.getByRole('slider', { name: 'Hue' }), 60, 0);
+    await phone.swipeFrom(page.getByRole('slider', { name: 'Hue' }), 40, 0);
+
+    await expect(phone.getField('Hex color')).toHaveValue(/^#\w{4}B4$/);
+  });
+
+  test('picks a color with a tap at the edge of a 48 dp touch target', async ({ phone, page }) => {
+    await selectTab(page, 'Color');
+
+    await page.getByRole('slider', { name: 'Hue' }).tap({ position: { x: 160, y: 46 } });
 
     await expect(phone.getField('Hex color')).toHaveValue(/^#\w{4}B4$/);
   });

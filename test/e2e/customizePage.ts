@@ -10,3 +10,14 @@ export function selectTab(page: Page, name: string) {
 export function selectOption(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).tap();
 }
+
+export async function openWallpaperPicker(phone, page: Page) {
+  await phone.longPressOn(WALLPAPER_POINT);
+  await selectTab(page, 'Wallpaper');
+}
+
+export async function choosePhoto(phone, page: Page, filePath: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await phone.tapButton(/^(Choose a|Change) photo$/);
+  await (await fileChooser).setFiles(filePath);
+}

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
+import { choosePhoto, openWallpaperPicker } from './customizePage';
 import { test } from './phone';
-import { choosePhoto, openWallpaperPicker } from './wallpapersPage';
 
 test('the wallpaper picker with a photo has no accessibility violations', async ({
   phone,

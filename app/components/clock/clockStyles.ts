@@ -14,17 +14,17 @@ interface ClockStyle {
   Face: ComponentType<ClockFaceProps>;
   /** A round face has the date beside it instead of below. */
   isRound: boolean;
-  /** The largest `size` that fits a tile of the picker at any time. */
-  thumbnailSize: number;
+  /** The `size` in the picker, as a fraction of the width of its tile. */
+  thumbnailRatio: number;
 }
 
 export const CLOCK_STYLES: Record<ClockStyleId, ClockStyle> = {
-  large: { name: 'Large', Face: LargeClock, thumbnailSize: 20, isRound: false },
-  stacked: { name: 'Stacked', Face: StackedClock, thumbnailSize: 28, isRound: false },
-  analog: { name: 'Analog', Face: AnalogClock, thumbnailSize: 34, isRound: true },
-  words: { name: 'Words', Face: WordClock, thumbnailSize: 19, isRound: false },
-  flip: { name: 'Flip', Face: FlipClock, thumbnailSize: 20, isRound: false },
-  dotMatrix: { name: 'Dots', Face: DotMatrixClock, thumbnailSize: 20, isRound: false },
-  ring: { name: 'Day ring', Face: RingClock, thumbnailSize: 34, isRound: true },
-  small: { name: 'Small', Face: SmallClock, thumbnailSize: 26, isRound: false },
+  large: { name: 'Large', Face: LargeClock, thumbnailRatio: 0.33, isRound: false },
+  stacked: { name: 'Stacked', Face: StackedClock, thumbnailRatio: 0.36, isRound: false },
+  analog: { name: 'Analog', Face: AnalogClock, thumbnailRatio: 0.46, isRound: true },
+  words: { name: 'Words', Face: WordClock, thumbnailRatio: 0.44, isRound: false },
+  flip: { name: 'Flip', Face: FlipClock, thumbnailRatio: 0.27, isRound: false },
+  dotMatrix: { name: 'Dots', Face: DotMatrixClock, thumbnailRatio: 0.29, isRound: false },
+  ring: { name: 'Day ring', Face: RingClock, thumbnailRatio: 0.46, isRound: true },
+  small: { name: 'Small', Face: SmallClock, thumbnailRatio: 0.3, isRound: false },
 };

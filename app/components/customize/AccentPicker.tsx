@@ -10,13 +10,13 @@ import { AccentSwatchOption } from './AccentSwatchOption';
 import { OptionGrid } from './OptionGrid';
 
 export function AccentPicker(): ReactElement {
-  const { color, swatches, statusText, pickColor } = useAccentPicker();
+  const { color, swatchOptions, statusText, pickColor } = useAccentPicker();
   const hexField = useHexColorField(color, pickColor);
   return (
     <>
       <OptionGrid accessibilityLabel="Accent color">
-        {swatches.map((swatch) => (
-          <AccentSwatchOption key={swatch.name} swatch={swatch} onPick={pickColor} />
+        {swatchOptions.map((option) => (
+          <AccentSwatchOption key={option.name} option={option} onPick={pickColor} />
         ))}
       </OptionGrid>
       <AccentSliders color={color} onPick={pickColor} />

@@ -1,26 +1,29 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { AccentSwatch } from '../../hooks/customize/useAccentPicker';
-import { getForegroundColor, getTintColor } from '../../theme/colorUtilities';
-import { createThemedStyles } from '../../theme/theme';
-import { RADII } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import type { SwatchOption } from '../../hooks/customize/useAccentPicker';
+import { getTintColor } from '../../theme/colorUtilities';
+import { useTheme } from '../../theme/theme';
+import { RADII, SIZES } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 import { SelectionRing } from './SelectionRing';
 
 const DISC_SIZE = 40;
+const LOWER_RIGHT_HALF_PATH = 'M14.14 -14.14A20 20 0 0 1 -14.14 14.14Z';
 
 interface AccentSwatchOptionProps {
-  swatch: AccentSwatch;
+  option: SwatchOption;
   onPick(accentColor: string | null): void;
 }
 
-/** Six to a row of an `OptionGrid`. */
+/** A disc of the swatch's two shades, six to a row of an `OptionGrid`. */
 export function AccentSwatchOption({
-  swatch: { name, color, value, isSelected },
+  option: { name, light, dark, value, isSelected },
   onPick,
 }: AccentSwatchOptionProps): ReactElement {
-  const styles = useStyles();
+  const { colors } = useTheme();
+  const isThemeColor = value === null;
   return (
     <PressableScale
       role="radio"
@@ -29,27 +32,26 @@ export function AccentSwatchOption({
       onPress={() => onPick(value)}
       style={styles.option}
     >
-      <SelectionRing isSelected={isSelected} radius={RADII.full}>
-        <View style={[styles.disc, { backgroundColor: color }]}>
-          {value === null && (
-            <Icon name="color-palette-outline" color={getForegroundColor(color)} />
-          )}
-        </View>
+      <SelectionRing isSelected={isSelected} style={styles.ring}>
+        <Svg width={DISC_SIZE} height={DISC_SIZE} viewBox="-20 -20 40 40">
+          <Circle r={20} fill={dark} />
+          <Path d={LOWER_RIGHT_HALF_PATH} fill={light} />
+          {/* Outlines a shade that has the color of the screen. */}
+          <Circle r={19.5} fill="none" stroke={getTintColor(colors.text)} />
+          {isThemeColor && <Circle r={13} fill={colors.card} />}
+        </Svg>
+        {isThemeColor && (
+          <View style={[StyleSheet.absoluteFill, styles.icon]}>
+            <Icon name="color-palette-outline" size={SIZES.iconSmall} />
+          </View>
+        )}
       </SelectionRing>
     </PressableScale>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   option: { width: '16.66%', alignItems: 'center' },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.full,
-    // Outlines a swatch that has the color of the screen.
-    borderWidth: 1,
-    borderColor: getTintColor(colors.text),
-  },
-}));
+  ring: { borderRadius: RADII.full },
+  icon: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { CLOCK_STYLE_IDS } from '../../domain/appearance/appearanceSettings';
-import { getLocalTime } from '../../domain/time/timeOfDay';
 import { useSettings } from '../../hooks/useSettings';
-import { useMinuteStartMs } from '../../hooks/useSystemState';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { CLOCK_STYLES } from '../clock/clockStyles';
 import { AppText } from '../common/AppText';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { ClockThumbnail } from './ClockThumbnail';
 import { OptionGrid } from './OptionGrid';
 import { OptionTile } from './OptionTile';
 
@@ -35,25 +34,22 @@ function TimeFormatPicker(): ReactElement {
 export function ClockPicker(): ReactElement {
   const { changeSettings } = useRuntime().stores.settings;
   const selectedId = useSettings((settings) => settings.clockStyleId);
-  const time = getLocalTime(useMinuteStartMs());
   return (
     <>
       <OptionGrid accessibilityLabel="Clock style">
-        {CLOCK_STYLE_IDS.map((clockStyleId) => {
-          const { name, Face, thumbnailSize } = CLOCK_STYLES[clockStyleId];
-          return (
-            <OptionTile
-              key={clockStyleId}
-              label={name}
-              isSelected={clockStyleId === selectedId}
-              onSelect={() => changeSettings({ clockStyleId })}
-            >
-              <Face time={time} size={thumbnailSize} />
-            </OptionTile>
-          );
-        })}
+        {CLOCK_STYLE_IDS.map((clockStyleId) => (
+          <OptionTile
+            key={clockStyleId}
+            label={CLOCK_STYLES[clockStyleId].name}
+            shape="square"
+            isSelected={clockStyleId === selectedId}
+            onSelect={() => changeSettings({ clockStyleId })}
+          >
+            <ClockThumbnail clockStyleId={clockStyleId} />
+          </OptionTile>
+        ))}
       </OptionGrid>
-      <AppText variant="smallStrong" colorRole="secondaryText">
+      <AppText role="heading" variant="smallStrong" colorRole="secondaryText">
         Time format
       </AppText>
       <TimeFormatPicker />

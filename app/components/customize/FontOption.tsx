@@ -36,7 +36,7 @@ export function FontOption({ font, isSelected, onSelect }: FontOptionProps): Rea
       onPress={onSelect}
       style={styles.option}
     >
-      <SelectionRing isSelected={isSelected} radius={RADII.card}>
+      <SelectionRing isSelected={isSelected} style={styles.ring}>
         <Card style={styles.card}>
           <AppText style={getTextStyle('fontSample', sampleFonts)}>{font.name}</AppText>
           <AppText variant="caption" colorRole="secondaryText">
@@ -50,6 +50,7 @@ export function FontOption({ font, isSelected, onSelect }: FontOptionProps): Rea
 
 const styles = StyleSheet.create({
   option: { width: '50%', paddingHorizontal: 2 },
+  ring: { flexGrow: 1, borderRadius: RADII.card },
   card: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -6,18 +6,23 @@ import { AppText } from '../common/AppText';
 import { PressableScale } from '../common/PressableScale';
 import { SelectionRing } from './SelectionRing';
 
-const THUMBNAIL_HEIGHT = 72;
+const ASPECT_RATIOS = { landscape: 4 / 3, square: 1, portrait: 3 / 4 };
+/** Keeps the longest word of a label on one line at a screen width of 360. */
+const MAX_LABEL_SCALE = 1.4;
 
 interface OptionTileProps {
   label: string;
+  shape: keyof typeof ASPECT_RATIOS;
   isSelected: boolean;
   onSelect(): void;
+  /** The thumbnail, which fills its parent. */
   children: ReactNode;
 }
 
 /** A thumbnail and its label, four to a row of an `OptionGrid`. */
 export function OptionTile({
   label,
+  shape,
   isSelected,
   onSelect,
   children,
@@ -31,13 +36,14 @@ export function OptionTile({
       onPress={onSelect}
       style={styles.tile}
     >
-      <SelectionRing isSelected={isSelected} radius={RADII.card}>
-        <View aria-hidden style={styles.thumbnail}>
+      <SelectionRing isSelected={isSelected} style={styles.ring}>
+        <View aria-hidden style={[styles.thumbnail, { aspectRatio: ASPECT_RATIOS[shape] }]}>
           {children}
         </View>
       </SelectionRing>
       <AppText
         isCentered
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         variant={isSelected ? 'captionStrong' : 'caption'}
         colorRole={isSelected ? 'text' : 'secondaryText'}
       >
@@ -49,11 +55,10 @@ export function OptionTile({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { width: '25%', paddingHorizontal: 2, paddingBottom: 2, gap: 2 },
+  ring: { borderRadius: RADII.card },
   thumbnail: {
-    height: THUMBNAIL_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
+    pointerEvents: 'none',
     borderRadius: RADII.cell,
     borderWidth: 1,
     borderColor: colors.border,

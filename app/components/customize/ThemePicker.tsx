@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { THEME_IDS } from '../../domain/appearance/appearanceSettings';
 import { useSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { THEME_CATALOG } from '../../theme/themeCatalog';
+import { ListCard } from '../common/ListCard';
 import { SwitchRow } from '../common/SwitchRow';
 import { OptionGrid } from './OptionGrid';
 import { OptionTile } from './OptionTile';
@@ -14,19 +14,22 @@ export function ThemePicker(): ReactElement {
   const selectedId = useSettings((settings) => settings.themeId);
   const isAuto = useSettings((settings) => settings.autoTheme);
   return (
-    <View>
-      <SwitchRow
-        icon="color-wand-outline"
-        title="Auto"
-        subtitle="Accent color from your wallpaper"
-        isOn={isAuto}
-        onChange={(autoTheme) => changeSettings({ autoTheme })}
-      />
+    <>
+      <ListCard>
+        <SwitchRow
+          icon="color-wand-outline"
+          title="Auto"
+          subtitle="Accent from your wallpaper"
+          isOn={isAuto}
+          onChange={(autoTheme) => changeSettings({ autoTheme })}
+        />
+      </ListCard>
       <OptionGrid accessibilityLabel="Theme">
         {THEME_IDS.map((themeId) => (
           <OptionTile
             key={themeId}
             label={THEME_CATALOG[themeId].name}
+            shape="landscape"
             isSelected={themeId === selectedId}
             onSelect={() => changeSettings({ themeId })}
           >
@@ -34,6 +37,6 @@ export function ThemePicker(): ReactElement {
           </OptionTile>
         ))}
       </OptionGrid>
-    </View>
+    </>
   );
 }

@@ -9,8 +9,8 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { OptionTile } from '../customize/OptionTile';
 import { PhotoWallpaper } from './PhotoWallpaper';
-import { WallpaperTile } from './WallpaperTile';
 
 const DIMMING_OPTIONS = photoDimmingSchema.options.map((value) => ({
   value,
@@ -40,13 +40,14 @@ export function PhotoOptions(): ReactElement {
   }
   return (
     <>
-      <WallpaperTile
-        name="Photo"
+      <OptionTile
+        shape="portrait"
+        label="Photo"
         isSelected={isSelected}
         onSelect={() => changeSettings({ wallpaper: { kind: 'photo' } })}
       >
         <PhotoWallpaper photo={photo} />
-      </WallpaperTile>
+      </OptionTile>
       <View style={styles.controls}>
         <AppText variant="caption" colorRole="secondaryText">
           Dimming

@@ -9,11 +9,11 @@ import { useRuntime } from '../../runtime/runtimeContext';
 import { SPACING } from '../../theme/tokens';
 import { ANIMATED_WALLPAPER_NAMES } from '../../theme/wallpapers/animated/animatedWallpaperNames';
 import { STATIC_WALLPAPER_NAMES } from '../../theme/wallpapers/static/staticWallpaperNames';
+import { OptionTile } from '../customize/OptionTile';
 import { AnimatedWallpaperThumbnail } from './animated/AnimatedWallpaperThumbnail';
 import { PhotoOptions } from './PhotoOptions';
 import { StaticWallpaper } from './static/StaticWallpaper';
 import { WallpaperSection } from './WallpaperSection';
-import { WallpaperTile } from './WallpaperTile';
 
 export function WallpaperPicker(): ReactElement {
   const { changeSettings } = useRuntime().stores.settings;
@@ -22,26 +22,28 @@ export function WallpaperPicker(): ReactElement {
     <View style={styles.sections}>
       <WallpaperSection title="Still">
         {STATIC_WALLPAPER_IDS.map((id) => (
-          <WallpaperTile
+          <OptionTile
             key={id}
-            name={STATIC_WALLPAPER_NAMES[id]}
+            shape="portrait"
+            label={STATIC_WALLPAPER_NAMES[id]}
             isSelected={wallpaper.kind === 'static' && wallpaper.id === id}
             onSelect={() => changeSettings({ wallpaper: { kind: 'static', id } })}
           >
             <StaticWallpaper id={id} />
-          </WallpaperTile>
+          </OptionTile>
         ))}
       </WallpaperSection>
       <WallpaperSection title="Animated">
         {ANIMATED_WALLPAPER_IDS.map((id) => (
-          <WallpaperTile
+          <OptionTile
             key={id}
-            name={ANIMATED_WALLPAPER_NAMES[id]}
+            shape="portrait"
+            label={ANIMATED_WALLPAPER_NAMES[id]}
             isSelected={wallpaper.kind === 'animated' && wallpaper.id === id}
             onSelect={() => changeSettings({ wallpaper: { kind: 'animated', id } })}
           >
             <AnimatedWallpaperThumbnail id={id} />
-          </WallpaperTile>
+          </OptionTile>
         ))}
       </WallpaperSection>
       <WallpaperSection title="Your photo">

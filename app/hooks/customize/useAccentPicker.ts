@@ -1,23 +1,22 @@
 import { useRuntime } from '../../runtime/runtimeContext';
-import { ACCENT_SWATCHES } from '../../theme/accentSwatches';
-import { getHomePalette } from '../../theme/homePalette';
+import { ACCENT_SWATCHES, type AccentSwatch } from '../../theme/accentSwatches';
 import { useTheme } from '../../theme/theme';
+import { THEME_CATALOG } from '../../theme/themeCatalog';
 import { useHomeTheme } from '../home/useHomeTheme';
 import { useSettings } from '../useSettings';
 import { useWallpaperColors } from '../wallpapers/useWallpaperColors';
+import { useRequestedAccent } from './useRequestedAccent';
 
-export interface AccentSwatch {
-  name: string;
-  color: string;
+export interface SwatchOption extends AccentSwatch {
   /** The stored value; null stands for the theme's own accent. */
   value: string | null;
   isSelected: boolean;
 }
 
 interface AccentPickerState {
-  /** The picked color; under Auto or the theme's own accent, the one that Home shows. */
+  /** Home's accent before any contrast adjustment. */
   color: string;
-  swatches: AccentSwatch[];
+  swatchOptions: SwatchOption[];
   statusText: string;
   pickColor(accentColor: string | null): void;
 }
@@ -25,20 +24,21 @@ interface AccentPickerState {
 export function useAccentPicker(): AccentPickerState {
   const { changeSettings } = useRuntime().stores.settings;
   const { themeId, autoTheme, accentColor } = useSettings((settings) => settings);
-  const { dominantColor, backgroundColor } = useWallpaperColors(useTheme());
-  const { isDark, colors } = useHomeTheme();
-  const color = autoTheme ? colors.accent : (accentColor ?? colors.accent);
-  const swatches = [
-    {
-      name: 'Theme color',
-      color: getHomePalette(themeId, backgroundColor).colors.accent,
-      value: null,
-    },
-    ...ACCENT_SWATCHES.map(({ name, light, dark }) => {
-      const value = isDark ? dark : light;
-      return { name, color: value, value };
-    }),
-  ];
+  const { dominantColor } = useWallpaperColors(useTheme());
+  const homeTheme = useHomeTheme();
+  const color = useRequestedAccent(homeTheme, dominantColor);
+
+  function listSwatchOptions(): SwatchOption[] {
+    const { light, dark } = THEME_CATALOG[themeId];
+    const selectedValue = accentColor === null ? null : color;
+    return [
+      { name: 'Theme color', light: light.colors.accent, dark: dark.colors.accent, value: null },
+      ...ACCENT_SWATCHES.map((swatch) => ({
+        ...swatch,
+        value: homeTheme.isDark ? swatch.dark : swatch.light,
+      })),
+    ].map((option) => ({ ...option, isSelected: !autoTheme && option.value === selectedValue }));
+  }
 
   function getStatusText(): string {
     if (autoTheme) {
@@ -46,18 +46,15 @@ export function useAccentPicker(): AccentPickerState {
         ? 'Auto found no color in this wallpaper.'
         : 'From your wallpaper. Picking a color turns Auto off.';
     }
-    if (color !== colors.accent) {
-      return `Shown ${isDark ? 'lighter' : 'darker'} on Home, so that it stays readable.`;
+    if (color !== homeTheme.colors.accent) {
+      return `Shown ${homeTheme.isDark ? 'lighter' : 'darker'} on Home, so that it stays readable.`;
     }
     return 'Colors the clock and every widget on Home.';
   }
 
   return {
     color,
-    swatches: swatches.map((swatch) => ({
-      ...swatch,
-      isSelected: !autoTheme && swatch.value === accentColor,
-    })),
+    swatchOptions: listSwatchOptions(),
     statusText: getStatusText(),
     pickColor: (value) => changeSettings({ accentColor: value, autoTheme: false }),
   };

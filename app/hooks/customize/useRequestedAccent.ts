@@ -1,10 +1,10 @@
 import { getRequestedAccent } from '../../domain/appearance/accentColor';
+import { resolveSwatchShade } from '../../theme/accentSwatches';
 import type { Palette } from '../../theme/palettes';
 import { useSettings } from '../useSettings';
-import { useWallpaperColors } from '../wallpapers/useWallpaperColors';
 
-/** Returns the picked accent, or the wallpaper's under Auto; null stands for the theme's own. */
-export function useRequestedAccent(palette: Palette): string | null {
-  const { dominantColor } = useWallpaperColors(palette);
-  return useSettings((settings) => getRequestedAccent(settings, dominantColor));
+/** Returns the accent for `palette` before any contrast adjustment. Auto uses `dominantColor`. */
+export function useRequestedAccent(palette: Palette, dominantColor: string | null): string {
+  const accent = useSettings((settings) => getRequestedAccent(settings, dominantColor));
+  return accent === null ? palette.colors.accent : resolveSwatchShade(accent, palette.isDark);
 }

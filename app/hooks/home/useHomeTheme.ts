@@ -9,10 +9,10 @@ import { useWallpaperColors } from '../wallpapers/useWallpaperColors';
 export function useHomeTheme(): Theme {
   const appTheme = useTheme();
   const themeId = useSettings((settings) => settings.themeId);
-  const requestedAccent = useRequestedAccent(appTheme);
-  const { backgroundColor } = useWallpaperColors(appTheme);
+  const { backgroundColor, dominantColor } = useWallpaperColors(appTheme);
   const palette = getHomePalette(themeId, backgroundColor);
-  const accent = getHomeAccent(requestedAccent ?? palette.colors.accent, palette, backgroundColor);
+  const requestedAccent = useRequestedAccent(palette, dominantColor);
+  const accent = getHomeAccent(requestedAccent, palette, backgroundColor);
   const font = appTheme.fonts.display;
   return useMemo(() => createTheme(palette, accent, font), [palette, accent, font]);
 }

@@ -1,6 +1,6 @@
 import { STATIC_WALLPAPER_IDS } from '../../../app/domain/wallpapers/wallpaperSettings';
+import { choosePhoto, openWallpaperPicker } from '../customizePage';
 import { test } from '../phone';
-import { choosePhoto, openWallpaperPicker } from '../wallpapersPage';
 
 test('Home with each static wallpaper', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
