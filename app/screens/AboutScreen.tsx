@@ -63,6 +63,6 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  illustration: { aspectRatio: 1.15 },
+  illustration: { height: 280 },
   name: { marginTop: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createTestBucket } from '../../test/fixtures/usage';
 import { enterText, pressButton, pressControl, renderApp } from '../../test/support/renderApp';
 import { GUIDE_TOPICS } from '../domain/guide/guideTopic';
 
@@ -31,6 +32,18 @@ describe('a topic', () => {
     await openTopicFromRefusal();
 
     expect(screen.getByRole('heading', { name: 'If the screen stays in color' })).toBeOnTheScreen();
+  });
+
+  it('opens from the note under Month in Wellbeing', async () => {
+    const { device } = await renderApp();
+    const buckets = [createTestBucket('com.example.clips', '2027-01-09 03:00', 480)];
+    device.usageSource.setHistory(() => ({ events: [], buckets }));
+    await pressButton('Wellbeing');
+    await pressControl('tab', 'Month');
+
+    await pressButton('Open the screen time guide');
+
+    expect(screen.getByRole('heading', { name: 'Why Month is by weeks' })).toBeOnTheScreen();
   });
 
   it('leads to its feature', async () => {

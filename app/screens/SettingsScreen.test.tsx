@@ -26,14 +26,14 @@ describe('On Home', () => {
 
   it('stays reachable through the Drawer without the toolbar', async () => {
     await openSettings();
-    await pressControl('switch', 'Pill bar');
+    await pressControl('switch', 'Shortcut bar');
     await pressButton('Guide');
     await pressButton('Finding apps');
     await pressButton('Open your apps');
 
     await pressButton(/^Settings.*Tarn/);
 
-    expect(screen.getByRole('switch', { name: 'Pill bar' })).not.toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Shortcut bar' })).not.toBeChecked();
   });
 });
 
@@ -54,7 +54,7 @@ describe('Permissions', () => {
   it.each([
     ['Turn on Accessibility', 'Only to block apps'],
     ['Turn on Grayscale', 'Set up grayscale'],
-    ['Can’t turn one on?', 'Is the setting restricted?'],
+    ['Permission won’t turn on?', 'Open Tarn’s App info.'],
   ])('answers "%s" with "%s"', async (buttonName, expectedText) => {
     await openSettings(createFreshDevice());
 

@@ -19,6 +19,9 @@ const TEXT_VARIANTS = {
   captionStrong: { kind: 'body', weight: 'strong', fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** A larger headline breaks inside its words, and pushes its text off a 360x640 screen. */
+export const MAX_HEADLINE_SCALE = 1.15;
+
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 interface TextMetrics {

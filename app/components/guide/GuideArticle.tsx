@@ -4,6 +4,7 @@ import type { GuideBlock } from '../../domain/guide/guideContent';
 import { GUIDE_TOPICS, type GuideTopicId } from '../../domain/guide/guideTopic';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { MAX_HEADLINE_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { IconBadge } from '../common/IconBadge';
@@ -37,7 +38,7 @@ export function GuideArticle({ topicId }: { topicId: GuideTopicId }): ReactEleme
     <View style={styles.article}>
       <IconBadge icon={ICONS_BY_TOPIC_ID[topicId]} color={colors.accent} />
       <View style={styles.titleGroup}>
-        <AppText role="heading" variant="figure">
+        <AppText role="heading" variant="headline" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
           {title}
         </AppText>
         <AppText variant="large" colorRole="secondaryText">

@@ -7,6 +7,7 @@ import {
 } from '../../domain/permissions/permission';
 import type { StepStatus } from '../../hooks/onboarding/usePermissionStep';
 import { SPACING } from '../../theme/tokens';
+import { MAX_HEADLINE_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { Tag } from '../common/Tag';
 import { GrayscaleSetup } from '../grayscale/GrayscaleSetup';
@@ -45,7 +46,7 @@ export function StepBody({ stepId, status }: StepBodyProps): ReactElement {
           </AppText>
           {isPermissionOptional(stepId) && <Tag label="Optional" />}
         </View>
-        <AppText role="heading" variant="headline">
+        <AppText role="heading" variant="headline" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
           {title}
         </AppText>
         <AppText colorRole="secondaryText">{reason}</AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
+import { MAX_HEADLINE_SCALE } from '../../theme/typography';
 import { SnapshotOffer } from '../backup/SnapshotOffer';
 import { AppText } from '../common/AppText';
 import { Footer } from '../common/Footer';
@@ -26,7 +27,7 @@ export function WelcomeStep({ onStart }: { onStart(): void }): ReactElement {
       <StepScrollView>
         <LakeIllustration style={styles.illustration} />
         <View style={styles.text}>
-          <AppText role="heading" variant="headline">
+          <AppText role="heading" variant="headline" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
             Welcome to Tarn
           </AppText>
           <AppText colorRole="secondaryText">

@@ -29,8 +29,8 @@ export function HomeSection(): ReactElement {
           />
         ))}
         <SwitchRow
-          title="Pill bar"
-          subtitle={isToolbarVisible ? undefined : 'Swipe up on Home to reach Tarn’s screens'}
+          title="Shortcut bar"
+          subtitle={isToolbarVisible ? 'The buttons at the bottom' : 'Swipe up for Tarn’s screens'}
           icon="ellipsis-horizontal-circle-outline"
           isOn={isToolbarVisible}
           onChange={(isOn) => changeSettings({ isToolbarVisible: isOn })}

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { RestrictedSettingsHelp } from '../permissions/RestrictedSettingsHelp';
+import { RestrictedSettingsSteps } from '../permissions/RestrictedSettingsSteps';
 
-const TITLE = 'Can’t turn one on?';
+const TITLE = 'Permission won’t turn on?';
 
 export function PermissionHelpRow(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -19,10 +19,10 @@ export function PermissionHelpRow(): ReactElement {
       {isSheetOpen && (
         <Sheet
           title={TITLE}
-          subtitle="These steps work after you have tried once and Android has refused."
+          subtitle="Android restricts apps that were not installed from a store. Try once, let Android refuse, then follow these steps."
           onClose={() => setIsSheetOpen(false)}
         >
-          <RestrictedSettingsHelp />
+          <RestrictedSettingsSteps />
         </Sheet>
       )}
     </>

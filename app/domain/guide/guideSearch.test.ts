@@ -14,6 +14,10 @@ describe('searchGuide', () => {
     expect(listMatchingIds('Screen time')).toContain('screenTime');
   });
 
+  it('matches a typographic apostrophe with a straight one', () => {
+    expect(listMatchingIds("won't")).toContain('permissions');
+  });
+
   it.each([
     ['a list item', 'xiaomi'],
     ['a command', 'write_secure'],

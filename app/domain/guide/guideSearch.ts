@@ -10,7 +10,8 @@ function containsWord({ title, summary, blocks }: GuideTopic, word: string): boo
 
 /** Keeps the topics that contain every word of `query`, ignoring case and accents. */
 export function searchGuide(query: string): GuideSection[] {
-  const words = query.match(/\S+/g) ?? [];
+  // A keyboard types a straight apostrophe, and the topics use a typographic one.
+  const words = query.replaceAll("'", '’').match(/\S+/g) ?? [];
   return GUIDE_SECTIONS.map(({ title, topicIds }) => ({
     title,
     topicIds: topicIds.filter((id) => words.every((word) => containsWord(GUIDE_TOPICS[id], word))),

@@ -22,7 +22,7 @@ test('Settings and About', async ({ phone }) => {
 test('help and the Guide', async ({ phone }) => {
   await phone.openScenario('noUserData');
   await phone.tapButton('Settings');
-  await phone.tapButton(/^Can’t turn one on/);
+  await phone.tapButton(/^Permission won’t turn on/);
   await phone.saveScreenshot('settings-restricted');
   await phone.pressHome();
   await phone.tapButton('Settings');

@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 import { useLocale } from '../../../hooks/useLocale';
 import { useTheme } from '../../../theme/theme';
-import { LakeScene } from './LakeScene';
+import { LakeArtwork } from './LakeArtwork';
 import { SvgCard, SvgLabel } from './primitives';
 
 const LEFT_HALF_PATH = 'M182 36H56a10 10 0 0 0-10 10V206a10 10 0 0 0 10 10H182Z';
@@ -19,7 +19,7 @@ function SceneHalf({ isGrayscale }: { isGrayscale: boolean }): ReactElement {
       </Defs>
       <G clipPath={`url(#${clipId})`}>
         <G transform="translate(46 -30) scale(0.68)">
-          <LakeScene isGrayscale={isGrayscale} />
+          <LakeArtwork isGrayscale={isGrayscale} />
         </G>
       </G>
     </>

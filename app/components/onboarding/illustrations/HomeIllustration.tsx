@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { useLocale } from '../../../hooks/useLocale';
 import { useTheme } from '../../../theme/theme';
-import { LakeScene } from './LakeScene';
+import { LakeArtwork } from './LakeArtwork';
 import { ConcentricCircles, SvgCard, SvgLabel } from './primitives';
 
 const PHONE_BOUNDS = { x: 122, y: 18, width: 120, height: 232, rx: 20 };
@@ -21,7 +21,7 @@ export function HomeIllustration(): ReactElement {
       <ConcentricCircles />
       <G clipPath={`url(#${clipId})`}>
         <G transform="translate(34 18) scale(0.68)">
-          <LakeScene hasSkyDetails={false} />
+          <LakeArtwork hasSkyDetails={false} />
         </G>
       </G>
       <Rect
@@ -52,7 +52,7 @@ export function HomeIllustration(): ReactElement {
         strokeLinecap="round"
       />
       <SvgLabel x={260} y={204} variant="smallStrong">
-        Call Jo
+        Laundry
       </SvgLabel>
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { RADII } from '../../../theme/tokens';
-import { LakeScene } from './LakeScene';
+import { LakeArtwork } from './LakeArtwork';
 
 /** The lake, cropped to the size that `style` gives it. */
 export function LakeIllustration({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
@@ -15,7 +15,7 @@ export function LakeIllustration({ style }: { style: StyleProp<ViewStyle> }): Re
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
-        <LakeScene />
+        <LakeArtwork />
       </Svg>
     </View>
   );

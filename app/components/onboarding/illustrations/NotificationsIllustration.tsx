@@ -42,7 +42,7 @@ export function NotificationsIllustration(): ReactElement {
         strokeLinecap="round"
       />
       <SvgLabel x={131} y={192} variant="bodyStrong">
-        Work is done
+        Work finished
       </SvgLabel>
       <SvgLabel x={131} y={211} variant="small" colorRole="secondaryText">
         Time for a break.

@@ -8,7 +8,7 @@ export const CLOCK_TOPIC: GuideTopic = {
     { kind: 'subheading', text: 'Font' },
     {
       kind: 'paragraph',
-      text: 'In Customize, tap Font and choose one of 16. All of them come with Tarn, so nothing is downloaded.',
+      text: 'In Customize, tap Font and choose one of 16. It sets the clock, titles and favorite apps. Atkinson Hyperlegible, made for low vision, sets the other text too.',
     },
     { kind: 'subheading', text: 'Clock' },
     {

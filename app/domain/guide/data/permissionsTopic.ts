@@ -26,7 +26,7 @@ export const PERMISSIONS_TOPIC: GuideTopic = {
       kind: 'steps',
       items: [
         'Try to turn it on once, and let Android refuse.',
-        'In Tarn’s Settings, tap “Can’t turn one on?”, then Open App info.',
+        'In Tarn’s Settings, tap “Permission won’t turn on?”, then Open App info.',
         'Tap the three dots at the top, then Allow restricted settings.',
         'Come back and try again.',
       ],

@@ -13,7 +13,7 @@ export const WATER_TOPIC: GuideTopic = {
       kind: 'bullets',
       items: [
         'Tap Water to log a cup, a can, a bottle or another amount.',
-        'Tap Edit to change the target, the glass size, or between ml and fl oz.',
+        'Tap Edit to change the target or the glass size, or to switch between ml and fl oz.',
         'Tap Remind me through the day to add a set of reminders at once.',
       ],
     },

@@ -20,7 +20,7 @@ export const BELL_TOPIC: GuideTopic = {
     { kind: 'subheading', text: 'Clearing it' },
     {
       kind: 'paragraph',
-      text: 'Tap the bell, then deal with each item or tap Clear all. Clearing completes and deletes nothing. The bell returns when something new comes up, such as a later reminder.',
+      text: 'Tap the bell, then deal with each item or tap Clear all. Clearing does not complete or delete anything. The bell returns when something new comes up, such as a later reminder.',
     },
   ],
 };

@@ -2,7 +2,7 @@ import type { GuideTopic } from '../guideContent';
 
 export const HOME_SCREEN_TOPIC: GuideTopic = {
   title: 'Home screen',
-  summary: 'Three gestures and a pill bar.',
+  summary: 'Three gestures and a shortcut bar.',
   featureLink: { label: 'Go to Home', routeName: 'Home' },
   blocks: [
     {
@@ -18,7 +18,7 @@ export const HOME_SCREEN_TOPIC: GuideTopic = {
         'Touch and hold an empty spot to open Customize.',
       ],
     },
-    { kind: 'subheading', text: 'The pill bar' },
+    { kind: 'subheading', text: 'The shortcut bar' },
     {
       kind: 'paragraph',
       text: 'The bar at the bottom opens Habits, Tasks, Focus, Wellbeing, Settings and your apps. You can turn it off in Settings. Tarn’s own screens then appear at the end of your app list, and search always finds them.',

@@ -17,7 +17,7 @@ export const WIDGETS_TOPIC: GuideTopic = {
     { kind: 'subheading', text: 'When space is short' },
     {
       kind: 'paragraph',
-      text: 'Widgets show as many rows as fit, habits first. The rest are behind a link such as “+2 more”. To make room, turn off a widget or remove a favorite app.',
+      text: 'Widgets show as many rows as fit, habits first. Habits without a row become small buttons that still log one. The rest are behind a link such as “+2 more”. To make room, turn off a widget or remove a favorite app.',
     },
     { kind: 'paragraph', text: 'Widgets from other apps can’t be added to Home.' },
   ],

@@ -37,17 +37,17 @@ function Ridges({ colors }: { colors: SceneColors }): ReactElement {
   );
 }
 
-interface LakeSceneProps {
+interface LakeArtworkProps {
   isGrayscale?: boolean;
   /** False omits the birds and stars, for text drawn over the sky. */
   hasSkyDetails?: boolean;
 }
 
 /** SVG elements in a 400 x 400 box, with the waterline at y = 270. */
-export function LakeScene({
+export function LakeArtwork({
   isGrayscale = false,
   hasSkyDetails = true,
-}: LakeSceneProps): ReactElement {
+}: LakeArtworkProps): ReactElement {
   const { isDark } = useTheme();
   const skyId = useId();
   const waterId = useId();
