@@ -12,7 +12,7 @@ import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { DurationFields } from './DurationFields';
-import { FocusPermissionNotices } from './FocusPermissionNotices';
+import { FocusPermissionNotice } from './FocusPermissionNotice';
 import { TimerDial } from './TimerDial';
 
 const DIAL_SIZE = 176;
@@ -32,7 +32,7 @@ export function FocusSetup(): ReactElement {
       }
     >
       <ScreenScrollView>
-        <FocusPermissionNotices />
+        <FocusPermissionNotice />
         <View style={styles.dial}>
           <TimerDial
             size={DIAL_SIZE}

@@ -1,18 +1,18 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { selectPlural } from '../../domain/common/text';
 import type { SessionInState } from '../../domain/focus/focusSession';
+import { formatSessionResult } from '../../domain/focus/focusText';
 import { MS_PER_MINUTE } from '../../domain/time/timeOfDay';
 import { useLocale } from '../../hooks/useLocale';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/runtimeContext';
-import { SIZES } from '../../theme/tokens';
-import { EmptyState } from '../common/EmptyState';
+import { AppText } from '../common/AppText';
 import { Footer } from '../common/Footer';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
-import { ScreenScrollView } from '../common/ScreenScrollView';
-import { StatisticsGrid } from '../habits/detail/StatisticsGrid';
+import { DialMessage, MESSAGE_DIAL_SIZE } from './DialMessage';
+import { DIAL_TEXT_PROPS, DialRing } from './DialRing';
 
 /** Shows what a stopped session completed. Leaving it in any way returns the session to idle. */
 export function FocusSummary({ session }: { session: SessionInState<'stopped'> }): ReactElement {
@@ -20,14 +20,8 @@ export function FocusSummary({ session }: { session: SessionInState<'stopped'> }
   const { resetSession } = useRuntime().stores.focusSession;
   const { formatNumber } = useLocale();
   const workMinutes = Math.floor(session.completedWorkMs / MS_PER_MINUTE);
-  const statistics = [
-    { title: 'Completed', count: session.completedCycleCount, unit: 'round' },
-    { title: 'Focused', count: workMinutes, unit: 'minute' },
-  ].map(({ title, count, unit }) => ({
-    title,
-    valueText: formatNumber(count),
-    unitText: selectPlural(count, unit),
-  }));
+  const valueText = formatNumber(workMinutes);
+  const unitText = `${selectPlural(workMinutes, 'minute')} of focus`;
 
   useEffect(() => {
     return () => void resetSession();
@@ -43,20 +37,18 @@ export function FocusSummary({ session }: { session: SessionInState<'stopped'> }
         />
       }
     >
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon="flag-outline"
-          title="Session ended"
-          message={
-            workMinutes > 0 ? 'That was time well spent.' : 'Start again whenever you’re ready.'
-          }
-        />
-        <StatisticsGrid statistics={statistics} />
-      </ScreenScrollView>
+      <DialMessage title="Session ended" message={formatSessionResult(session.completedCycleCount)}>
+        <DialRing size={MESSAGE_DIAL_SIZE} fraction={workMinutes > 0 ? 1 : 0}>
+          <View accessible role="group" aria-label={`${valueText} ${unitText}`}>
+            <AppText {...DIAL_TEXT_PROPS} isCentered variant="hero">
+              {valueText}
+            </AppText>
+            <AppText {...DIAL_TEXT_PROPS} isCentered variant="small" colorRole="secondaryText">
+              {unitText}
+            </AppText>
+          </View>
+        </DialRing>
+      </DialMessage>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: SIZES.header },
-});

@@ -15,7 +15,7 @@ import { Screen } from '../common/Screen';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { CycleProgress } from './CycleProgress';
 import { DurationsSheet } from './DurationsSheet';
-import { FocusPermissionNotices } from './FocusPermissionNotices';
+import { FocusPermissionNotice } from './FocusPermissionNotice';
 import { PhaseRing } from './PhaseRing';
 
 const RING_SIZE_RANGE = { min: 220, max: 300 };
@@ -53,7 +53,7 @@ export function FocusTimer({ session }: { session: ActiveSession }): ReactElemen
       }
     >
       <ScreenScrollView onLayout={handleLayout} contentContainerStyle={styles.content}>
-        <FocusPermissionNotices />
+        <FocusPermissionNotice />
         <View style={styles.timer}>
           <PhaseRing session={session} size={getRingSize(viewport)} />
           <CycleProgress session={session} />

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getPhaseEndTime } from '../../domain/focus/focusPhases';
 import type { ActiveSession } from '../../domain/focus/focusSession';
-import { formatPhaseEnd, PHASE_NAMES } from '../../domain/focus/focusText';
+import { formatPhaseEnd, formatPhaseStatus, PHASE_NAMES } from '../../domain/focus/focusText';
 import { useLocale } from '../../hooks/useLocale';
-import { useTheme } from '../../theme/theme';
+import { useToday } from '../../hooks/useSystemState';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { ProgressRing } from '../common/ProgressRing';
 import { CountdownRing } from './CountdownRing';
-import { DIAL_STROKE_RATIO, DIAL_TEXT_PROPS } from './TimerDial';
+import { DIAL_TEXT_PROPS, DialRing } from './DialRing';
 
 const CHECK_SIZE = 44;
 
@@ -20,39 +18,29 @@ interface PhaseRingProps {
 }
 
 export function PhaseRing({ session, size }: PhaseRingProps): ReactElement {
-  const { colors } = useTheme();
-  const { formatTime } = useLocale();
-  const title = PHASE_NAMES[session.phase];
-  if (session.state === 'paused') {
-    return <CountdownRing size={size} title={title} caption="Paused" colorRole="secondaryText" />;
-  }
-
+  const locale = useLocale();
+  const today = useToday();
+  const caption = formatPhaseStatus(session, today, locale);
   const colorRole = session.phase === 'work' ? 'accent' : 'success';
-  const endTime = formatTime(getPhaseEndTime(session));
-  if (session.state === 'running') {
+
+  if (session.state !== 'awaitingConfirm') {
     return (
       <CountdownRing
         size={size}
-        title={title}
-        caption={`Ends at ${endTime}`}
-        colorRole={colorRole}
+        title={PHASE_NAMES[session.phase]}
+        caption={caption}
+        colorRole={session.state === 'paused' ? 'secondaryText' : colorRole}
       />
     );
   }
-
   return (
-    <ProgressRing
-      fraction={1}
-      size={size}
-      strokeWidth={size * DIAL_STROKE_RATIO}
-      color={colors[colorRole]}
-    >
+    <DialRing size={size} colorRole={colorRole}>
       <Icon name="checkmark" size={CHECK_SIZE} colorRole={colorRole} />
       <AppText
         {...DIAL_TEXT_PROPS}
         isCentered
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="title"
         numberOfLines={2}
         style={styles.title}
@@ -65,9 +53,9 @@ export function PhaseRing({ session, size }: PhaseRingProps): ReactElement {
         colorRole="secondaryText"
         style={styles.caption}
       >
-        Ended at {endTime}
+        {caption}
       </AppText>
-    </ProgressRing>
+    </DialRing>
   );
 }
 

@@ -3,6 +3,8 @@ import { idSchema } from '../common/id';
 import { clampToRange } from '../common/integerRange';
 import { timestampSchema } from '../time/calendar';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 const startedSessionSchema = z.object({
   id: idSchema,
   phase: z.enum(['work', 'break', 'longBreak']),
@@ -48,4 +50,12 @@ export function getRemainingMs(session: FocusSession, nowMs: number): number {
     return clampToRange(Date.parse(session.phaseEndsAt) - nowMs, range);
   }
   return session.state === 'paused' ? session.remainingMs : 0;
+}
+
+/** True while a tap at `nowMs` could be a repeat of the tap that started the phase. */
+export function hasPhaseJustStarted(session: FocusSession, nowMs: number): boolean {
+  return (
+    session.state === 'running' &&
+    session.phaseDurationMs - getRemainingMs(session, nowMs) < DOUBLE_TAP_INTERVAL_MS
+  );
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_FOCUS_CONFIG } from './focusConfig';
-import { formatCountdown, formatCycle, formatNextPhase } from './focusText';
+import { formatCountdown, formatCycle, formatNextPhase, formatSessionResult } from './focusText';
 
 describe('formatCountdown', () => {
   it.each([
@@ -25,5 +25,14 @@ describe('formatNextPhase', () => {
     ['longBreak', 3, 'Next: 25 min work'],
   ])('follows %s of cycle %i with "%s"', (phase, cycleIndex, expectedText) => {
     expect(formatNextPhase({ phase, cycleIndex }, DEFAULT_FOCUS_CONFIG)).toBe(expectedText);
+  });
+});
+
+describe('formatSessionResult', () => {
+  it.each([
+    [0, 'You stopped during the first round.\nStart again whenever you’re ready.'],
+    [2, 'You completed 2 rounds.\nThat was time well spent.'],
+  ])('describes %i completed cycles', (cycleCount, expectedText) => {
+    expect(formatSessionResult(cycleCount)).toBe(expectedText);
   });
 });

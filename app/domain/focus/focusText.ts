@@ -1,12 +1,15 @@
-import { padToTwoDigits } from '../time/calendar';
+import type { Formatters } from '../common/formatters';
+import { selectPlural } from '../common/text';
+import { type DateKey, getLocalDate, padToTwoDigits } from '../time/calendar';
 import type { FocusConfig } from './focusConfig';
 import {
   getCycleNumber,
   getNextPosition,
+  getPhaseEndTime,
   getPhaseMinutes,
   type PhasePosition,
 } from './focusPhases';
-import type { FocusPhase } from './focusSession';
+import type { ActiveSession, FocusPhase } from './focusSession';
 
 export const MS_PER_SECOND = 1000;
 const SECONDS_PER_MINUTE = 60;
@@ -37,6 +40,32 @@ export function formatDurations({
 
 export function formatPhaseEnd(phase: FocusPhase): string {
   return `${PHASE_NAMES[phase]} finished`;
+}
+
+export function formatPhaseStatus(
+  session: ActiveSession,
+  today: DateKey,
+  { formatDate, formatTime }: Formatters,
+): string {
+  if (session.state === 'paused') {
+    return 'Paused';
+  }
+  const endTime = formatTime(getPhaseEndTime(session));
+  if (session.state === 'running') {
+    return `Ends at ${endTime}`;
+  }
+  const endDate = getLocalDate(Date.parse(session.phaseEndsAt));
+  return endDate === today
+    ? `Ended at ${endTime}`
+    : `Ended on ${formatDate(endDate, 'monthDayShort')}`;
+}
+
+export function formatSessionResult(completedCycleCount: number): string {
+  if (completedCycleCount === 0) {
+    return 'You stopped during the first round.\nStart again whenever you’re ready.';
+  }
+  const cycleText = `${completedCycleCount} ${selectPlural(completedCycleCount, 'round')}`;
+  return `You completed ${cycleText}.\nThat was time well spent.`;
 }
 
 export function formatNextPhase(position: PhasePosition, config: FocusConfig): string {

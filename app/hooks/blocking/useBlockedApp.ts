@@ -1,5 +1,5 @@
 import type { ListedApp } from '../../domain/apps/appList';
-import { getLocalTime } from '../../domain/time/timeOfDay';
+import { getPhaseEndTime } from '../../domain/focus/focusPhases';
 import { useAppList } from '../apps/useAppList';
 import { useFocusSession } from '../focus/useFocusState';
 import { useLocale } from '../useLocale';
@@ -21,7 +21,7 @@ export function useBlockedApp(packageName: string): BlockedApp {
   const name = app?.displayName ?? 'That app';
 
   if (isBlocked && session.state === 'running') {
-    const endTime = formatTime(getLocalTime(Date.parse(session.phaseEndsAt)));
+    const endTime = formatTime(getPhaseEndTime(session));
     const message = `You chose to block it while you work.\nIt opens again at ${endTime}.`;
     return { app, isBlocked, title: `${name} can wait`, message };
   }

@@ -1,4 +1,4 @@
-import type { FocusSession } from '../../domain/focus/focusSession';
+import { type FocusSession, hasPhaseJustStarted } from '../../domain/focus/focusSession';
 import { getConfirmLabel } from '../../domain/focus/focusText';
 import { useRuntime } from '../../runtime/runtimeContext';
 import type { FocusSessionStore } from '../../stores/focus/focusSessionStore';
@@ -31,9 +31,14 @@ function getPrimaryAction(session: FocusSession, store: FocusSessionStore): Focu
 /** Returns the button that advances the session from its current state. */
 export function usePrimaryFocusAction(): FocusAction {
   const { services, stores } = useRuntime();
-  const action = getPrimaryAction(useFocusSession(), stores.focusSession);
+  const session = useFocusSession();
+  const action = getPrimaryAction(session, stores.focusSession);
 
   function handlePress(): void {
+    // Pause replaces the start button, so a double tap would pause the phase that it started.
+    if (hasPhaseJustStarted(session, services.clock.getNowMs())) {
+      return;
+    }
     services.haptics.playLight();
     action.onPress();
   }
