@@ -3,6 +3,7 @@ import { createTestApp } from '../../test/fixtures/apps';
 import { createBlockingDevice } from '../../test/support/blocking';
 import { renderFocusScreen } from '../../test/support/blockingScreens';
 import { enterText, pressButton, pressControl } from '../../test/support/renderApp';
+import { IDLE_FOCUS_SESSION } from '../domain/focus/focusSession';
 
 const INITIAL_ROWS = ['Clips', 'Camera', 'Mail', 'Maps', 'Messages'];
 
@@ -95,5 +96,27 @@ describe('BlockListScreen', () => {
     await pressButton('Try again');
 
     expect(listCheckboxLabels()).toEqual(INITIAL_ROWS);
+  });
+});
+
+describe('a block list that has no effect', () => {
+  it('offers to turn blocking on', async () => {
+    await renderFocusScreen(createBlockingDevice(IDLE_FOCUS_SESSION, { blockEnabled: false }));
+    await pressButton(/Block list/);
+    await pressButton('Turn on blocking');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('switch', { name: 'Block apps' })).toBeChecked();
+  });
+
+  it('says that the accessibility service is needed', async () => {
+    const device = createBlockingDevice(IDLE_FOCUS_SESSION);
+    device.permissions.setGranted('accessibility', false);
+    await renderFocusScreen(device);
+
+    await pressButton(/Block list/);
+
+    expect(screen.getByText('Blocking needs Tarn’s accessibility service.')).toBeOnTheScreen();
   });
 });

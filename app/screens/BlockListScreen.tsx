@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BlockingOffNotice } from '../components/blocking/BlockingOffNotice';
 import { BlockListEmptyState } from '../components/blocking/BlockListEmptyState';
 import { BlockListRow } from '../components/blocking/BlockListRow';
 import { CardSegment } from '../components/common/CardSegment';
@@ -22,7 +23,10 @@ export function BlockListScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<Header title="Block list" detail={detail} />}>
+    <Screen
+      header={<Header title="Block list" detail={detail} />}
+      footer={selectedCount > 0 && <BlockingOffNotice />}
+    >
       <View style={styles.search}>
         <SearchField label="Search apps" query={query} onChangeQuery={changeQuery} />
       </View>

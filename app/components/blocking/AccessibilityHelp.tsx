@@ -9,7 +9,7 @@ export function AccessibilityHelp(): ReactElement {
       <DisclosureIntro
         icon="shield-outline"
         title="The service is still off"
-        message="Turn on “Tarn app blocking” in Accessibility settings. If it’s already on, turn it off and on again."
+        message="Turn on “Tarn app blocking”. If it’s already on, turn it off and on again."
       />
       <RestrictedSettingsHelp />
     </ScreenScrollView>

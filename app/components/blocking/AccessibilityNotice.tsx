@@ -3,7 +3,11 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Notice } from '../common/Notice';
 
 /** Its button opens the disclosure, because consent must precede the system settings. */
-export function AccessibilityNotice({ message }: { message: string }): ReactElement {
+export function AccessibilityNotice({
+  message = 'Blocking needs Tarn’s accessibility service.',
+}: {
+  message?: string;
+}): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Notice

@@ -38,7 +38,7 @@ export function BlockingSection(): ReactElement {
           onPress={() => navigation.navigate('BlockList')}
         />
       </ListCard>
-      {!isGranted && <AccessibilityNotice message="Blocking needs Tarn’s accessibility service." />}
+      {!isGranted && <AccessibilityNotice />}
     </>
   );
 }

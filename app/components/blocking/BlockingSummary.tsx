@@ -21,7 +21,7 @@ function describeBlocking(selectedNames: string[], isBlocking: boolean): ListRow
   return {
     icon: 'shield-outline',
     title: 'Nothing blocked right now',
-    subtitle: `${appCount} will be when work resumes`,
+    subtitle: 'Blocking resumes when you work',
   };
 }
 

@@ -4,7 +4,10 @@ import { test } from '../phone';
 test('block list', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.tapButton('Focus');
+  await page.getByRole('switch', { name: 'Block apps' }).tap();
   await phone.tapButton(/Block list/);
+  await phone.saveScreenshot('block-list-disabled');
+  await phone.tapButton('Turn on blocking');
   await phone.saveScreenshot('block-list');
   await phone.getField('Search apps').fill('ne');
   await phone.saveScreenshot('block-list-search');
