@@ -9,11 +9,13 @@ const BUTTON_NAMES_BY_VIEW = {
 };
 
 for (const [view, buttonNames] of Object.entries(BUTTON_NAMES_BY_VIEW)) {
-  test(`the ${view} has no accessibility violations`, async ({ phone }) => {
+  test(`the ${view} has no accessibility violations`, async ({ phone, page }) => {
     await phone.openScenario('noUserData');
     await phone.setPermission('grayscale', false);
+    await phone.tapButton('Wellbeing');
+    await page.getByRole('switch', { name: 'Schedule' }).tap();
 
-    for (const name of ['Wellbeing', ...buttonNames]) {
+    for (const name of buttonNames) {
       await phone.tapButton(name);
     }
 

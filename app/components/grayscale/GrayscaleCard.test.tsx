@@ -24,7 +24,7 @@ describe('the manual switch', () => {
 
     await pressControl('switch', 'Grayscale');
 
-    expect(screen.getByText('On until tomorrow at 07:00')).toBeOnTheScreen();
+    expect(screen.getByText('Turns off tomorrow at 07:00')).toBeOnTheScreen();
   });
 
   it('stays off and shows the error if the system refuses', async () => {
@@ -40,7 +40,7 @@ describe('the manual switch', () => {
   it('promises no change without the permission', async () => {
     await openCard({ isGranted: false });
 
-    expect(screen.getByText('Not set up yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Turns on/)).toBeNull();
     expect(screen.getByText('Paused until grayscale is set up')).toBeOnTheScreen();
   });
 });
@@ -52,6 +52,14 @@ describe('the schedule', () => {
     await pressControl('switch', 'Schedule');
 
     expect(screen.getByText('Turns on today at 22:00')).toBeOnTheScreen();
+  });
+
+  it('offers no editing while it is off', async () => {
+    await openCard();
+
+    await pressControl('switch', 'Schedule');
+
+    expect(screen.queryByRole('button', { name: 'Edit schedule' })).toBeNull();
   });
 
   it('shows an edit once it is saved', async () => {

@@ -64,7 +64,7 @@ export function GrayscaleCard(): ReactElement {
             isOn ? grayscale.enableSchedule(schedule) : grayscale.disableSchedule()
           }
         />
-        {isLoaded && (
+        {schedule.enabled && (
           <ListRow
             hasChevron
             icon="time-outline"
@@ -78,7 +78,7 @@ export function GrayscaleCard(): ReactElement {
       )}
       {openSheet === 'schedule' && (
         <GrayscaleScheduleSheet
-          schedule={schedule}
+          initialWindow={schedule}
           onSave={grayscale.enableSchedule}
           onClose={closeSheet}
         />

@@ -1,9 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import {
-  type GrayscaleSchedule,
-  validateWeeklyWindow,
-  type WeeklyWindow,
-} from '../../domain/grayscale/grayscaleSchedule';
+import { validateWeeklyWindow, type WeeklyWindow } from '../../domain/grayscale/grayscaleSchedule';
 import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/ButtonRow';
 import { ListCard } from '../common/ListCard';
@@ -14,17 +10,17 @@ import { TimeRow } from '../common/TimeRow';
 import { WeekdayPicker } from '../common/WeekdayPicker';
 
 interface GrayscaleScheduleSheetProps {
-  schedule: GrayscaleSchedule;
+  initialWindow: WeeklyWindow;
   onSave(weeklyWindow: WeeklyWindow): void;
   onClose(): void;
 }
 
 export function GrayscaleScheduleSheet({
-  schedule,
+  initialWindow,
   onSave,
   onClose,
 }: GrayscaleScheduleSheetProps): ReactElement {
-  const [draft, setDraft] = useState<WeeklyWindow>(schedule);
+  const [draft, setDraft] = useState(initialWindow);
   const { isValid, errors } = validateWeeklyWindow(draft);
 
   function saveDraft(): void {
@@ -64,11 +60,7 @@ export function GrayscaleScheduleSheet({
       />
       <ButtonRow
         secondary={{ label: 'Cancel', onPress: onClose }}
-        primary={{
-          label: schedule.enabled ? 'Save' : 'Save and turn on',
-          isDisabled: !isValid,
-          onPress: saveDraft,
-        }}
+        primary={{ label: 'Save', isDisabled: !isValid, onPress: saveDraft }}
       />
     </Sheet>
   );

@@ -9,12 +9,12 @@ const MANUAL_OFF = { isOn: false, expiresAt: '2027-01-22T07:00:00.000Z' };
 
 describe('describeNextChange on a Thursday', () => {
   it.each([
-    ['Off', '14:00', false, { enabled: false }],
+    [undefined, '14:00', false, { enabled: false }],
     ['On until you turn it off', '14:00', true, { enabled: false }],
     ['Turns on today at 22:00', '14:00', false, {}],
     ['Turns on Saturday at 22:00', '14:00', false, { days: [6] }],
-    ['On until today at 07:00', '01:00', true, {}],
-    ['On until tomorrow at 07:00', '14:00', true, { override: MANUAL_ON }],
+    ['Turns off today at 07:00', '01:00', true, {}],
+    ['Turns off tomorrow at 07:00', '14:00', true, { override: MANUAL_ON }],
     ['Turns on tomorrow at 22:00', '23:00', false, { override: MANUAL_OFF }],
     ['Turns on next Thursday at 22:00', '23:00', false, { days: [4], override: MANUAL_OFF }],
   ])('returns "%s"', (expected, time, isOn, fields) => {

@@ -25,20 +25,20 @@ function describeUpcomingTime(epochMs: number, nowMs: number, formatters: Format
   return dayOffset < DAYS_PER_WEEK ? `${weekday} at ${time}` : `next ${weekday} at ${time}`;
 }
 
-/** Says when the screen, whose actual state is `isOn`, next changes. */
+/** Says when the screen, whose actual state is `isOn`, next changes. Undefined if it stays off. */
 export function describeNextChange(
   schedule: GrayscaleSchedule,
   isOn: boolean,
   nowMs: number,
   formatters: Formatters,
-): string {
+): string | undefined {
   const policy = getGrayscalePolicy(schedule);
   const changeMs = listUpcomingBoundaries(policy, nowMs).find(
     (boundaryMs) => isGrayscaleExpected(policy, boundaryMs) !== isOn,
   );
   if (changeMs === undefined) {
-    return isOn ? 'On until you turn it off' : 'Off';
+    return isOn ? 'On until you turn it off' : undefined;
   }
   const changeTime = describeUpcomingTime(changeMs, nowMs, formatters);
-  return isOn ? `On until ${changeTime}` : `Turns on ${changeTime}`;
+  return isOn ? `Turns off ${changeTime}` : `Turns on ${changeTime}`;
 }

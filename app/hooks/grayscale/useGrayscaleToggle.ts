@@ -7,8 +7,8 @@ import { useMinuteStartMs } from '../useSystemState';
 
 interface GrayscaleToggleState {
   isOn: boolean;
-  statusText: string;
-  /** Set while the latest change stands refused. */
+  statusText: string | undefined;
+  /** Null unless the system refused the latest change. */
   errorMessage: string | null;
   setIsOn(isOn: boolean): Promise<void>;
 }
@@ -32,7 +32,7 @@ export function useGrayscaleToggle(isGranted: boolean): GrayscaleToggleState {
 
   return {
     isOn,
-    statusText: isGranted ? describeNextChange(schedule, isOn, nowMs, locale) : 'Not set up yet',
+    statusText: isGranted ? describeNextChange(schedule, isOn, nowMs, locale) : undefined,
     errorMessage,
     setIsOn,
   };

@@ -3,9 +3,10 @@ import { test } from '../phone';
 test('grayscale card and schedule', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.tapButton('Wellbeing');
+  await page.getByRole('switch', { name: 'Schedule' }).tap();
   await phone.tapButton('Edit schedule');
   await phone.saveScreenshot('grayscale-schedule');
-  await phone.tapButton('Save and turn on');
+  await phone.tapButton('Save');
   await phone.saveScreenshot('grayscale-card');
   await page.getByRole('switch', { name: 'Grayscale' }).tap();
   await phone.saveScreenshot('grayscale-on');
@@ -21,7 +22,7 @@ test('grayscale setup and the guide', async ({ phone, page }) => {
   await phone.setPermission('grayscale', false);
   await phone.tapButton('Wellbeing');
   await page.getByRole('switch', { name: 'Grayscale' }).tap();
-  await phone.getButton('Edit schedule').scrollIntoViewIfNeeded();
+  await page.getByRole('switch', { name: 'Schedule' }).scrollIntoViewIfNeeded();
   await phone.saveScreenshot('grayscale-refused');
   await phone.tapButton(/^Set up grayscale/);
   await phone.saveScreenshot('grayscale-setup');
