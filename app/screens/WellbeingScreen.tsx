@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Header } from '../components/common/Header';
 import { Screen } from '../components/common/Screen';
-import { ScreenScrollView } from '../components/common/ScreenScrollView';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { GrayscaleCard } from '../components/grayscale/GrayscaleCard';
-import { UsageSection } from '../components/usage/UsageSection';
+import { AppUsageList } from '../components/usage/AppUsageList';
+import { UsageCoverageNote } from '../components/usage/UsageCoverageNote';
+import { UsageOverview } from '../components/usage/UsageOverview';
 import type { UsagePeriod } from '../domain/usage/usagePeriod';
+import { useScreenTime } from '../hooks/usage/useScreenTime';
 
 const PERIOD_OPTIONS: { value: UsagePeriod; label: string }[] = [
   { value: 'day', label: 'Day' },
@@ -14,19 +16,31 @@ const PERIOD_OPTIONS: { value: UsagePeriod; label: string }[] = [
 ];
 
 export function WellbeingScreen(): ReactElement {
-  const [period, setPeriod] = useState<UsagePeriod>('day');
+  const screenTime = useScreenTime();
+  const { period, state, selectPeriod } = screenTime;
+  const selection = state.status === 'loaded' ? state.selection : undefined;
   return (
     <Screen header={<Header title="Wellbeing" />}>
-      <ScreenScrollView>
-        <SegmentedControl<UsagePeriod>
-          accessibilityLabel="Screen time period"
-          options={PERIOD_OPTIONS}
-          selectedValue={period}
-          onSelect={setPeriod}
-        />
-        <UsageSection key={period} period={period} />
-        <GrayscaleCard />
-      </ScreenScrollView>
+      <AppUsageList
+        selection={selection}
+        header={
+          <>
+            <SegmentedControl<UsagePeriod>
+              accessibilityLabel="Screen time period"
+              options={PERIOD_OPTIONS}
+              selectedValue={period}
+              onSelect={selectPeriod}
+            />
+            <UsageOverview screenTime={screenTime} />
+          </>
+        }
+        footer={
+          <>
+            {selection && <UsageCoverageNote selection={selection} />}
+            <GrayscaleCard />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -24,3 +24,14 @@ test('the grayscale card stays in position when screen time loads', async ({ pho
   const loadedBox = await phone.getText('Grayscale').boundingBox();
   expect(loadedBox.y).toBe(loadingBox.y);
 });
+
+test('the expanded list renders only the rows near the viewport', async ({ phone, page }) => {
+  await phone.openScenario('maxLimits');
+  await phone.tapButton('Wellbeing');
+  await page.getByRole('tab', { name: 'Month' }).tap();
+
+  await phone.tapButton(/^Show all \d{3} apps/);
+
+  await phone.getButton(/^Show fewer/).waitFor();
+  expect(await page.getByRole('group', { name: /%/ }).count()).toBeLessThan(40);
+});

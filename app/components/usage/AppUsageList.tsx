@@ -1,42 +1,68 @@
-import { type ReactElement, useState } from 'react';
-import type { UsageSummary } from '../../domain/usage/usageReport';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getSelectedSummary, type UsageSelection } from '../../domain/usage/usageSelection';
 import { useDisplayNames } from '../../hooks/usage/useDisplayNames';
-import { useLocale } from '../../hooks/useLocale';
-import { Icon } from '../common/Icon';
-import { ListCard } from '../common/ListCard';
-import { ListRow } from '../common/ListRow';
+import { SIZES, SPACING } from '../../theme/tokens';
+import { CardSegment } from '../common/CardSegment';
+import { AppUsageListFooter } from './AppUsageListFooter';
 import { AppUsageRow } from './AppUsageRow';
 import { COLLAPSED_ROW_COUNT } from './usageLayout';
 
-export function AppUsageList({ summary }: { summary: UsageSummary }): ReactElement {
-  const { records } = summary;
-  const { formatNumber } = useLocale();
+interface AppUsageListProps {
+  /** Undefined renders only `header` and `footer`. */
+  selection: UsageSelection | undefined;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** The screen's scroll container, because an expanded list can have hundreds of rows. */
+export function AppUsageList({ selection, header, footer }: AppUsageListProps): ReactElement {
   const displayNames = useDisplayNames();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleRecords = isExpanded ? records : records.slice(0, COLLAPSED_ROW_COUNT);
+  const records = selection ? getSelectedSummary(selection).records : [];
+  const isExpandable = records.length > COLLAPSED_ROW_COUNT;
 
   return (
-    <ListCard>
-      {records.length === 0 && (
-        <ListRow icon="leaf-outline" title="No apps used in this time" colorRole="secondaryText" />
+    <FlashList
+      data={isExpanded ? records : records.slice(0, COLLAPSED_ROW_COUNT)}
+      keyExtractor={(record) => record.packageName}
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={[styles.header, selection && styles.headerAboveRows]}>{header}</View>
+      }
+      renderItem={({ item: record, index }) => (
+        <CardSegment isFirst={index === 0} isLast={!isExpandable && index === records.length - 1}>
+          {selection && (
+            <AppUsageRow
+              name={displayNames.get(record.packageName) ?? record.label}
+              record={record}
+              selection={selection}
+            />
+          )}
+        </CardSegment>
       )}
-      {visibleRecords.map((record) => (
-        <AppUsageRow
-          key={record.packageName}
-          name={displayNames.get(record.packageName) ?? record.label}
-          record={record}
-          summary={summary}
-        />
-      ))}
-      {records.length > COLLAPSED_ROW_COUNT && (
-        <ListRow
-          title={isExpanded ? 'Show fewer apps' : `Show all ${formatNumber(records.length)} apps`}
-          trailing={
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} colorRole="secondaryText" />
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </ListCard>
+      ListFooterComponent={
+        <>
+          {selection && (
+            <AppUsageListFooter
+              appCount={records.length}
+              isExpanded={isExpanded}
+              onToggle={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+          <View style={styles.footer}>{footer}</View>
+        </>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.xl },
+  header: { gap: SPACING.md },
+  headerAboveRows: { paddingBottom: SPACING.md },
+  footer: { gap: SPACING.md, paddingTop: SPACING.md },
+});

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MS_PER_MINUTE } from '../../domain/time/timeOfDay';
-import type { UsageRecord, UsageSummary } from '../../domain/usage/usageReport';
-import { formatLaunchCount, formatShare, formatUsageDuration } from '../../domain/usage/usageText';
+import type { UsageRecord } from '../../domain/usage/usageReport';
+import { getSelectedSummary, type UsageSelection } from '../../domain/usage/usageSelection';
+import { formatUsageDuration, listRecordDetails } from '../../domain/usage/usageText';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -13,19 +14,19 @@ import { usageLayout } from './usageLayout';
 interface AppUsageRowProps {
   name: string;
   record: UsageRecord;
-  /** The summary that holds `record`. Its longest record fills the bar. */
-  summary: UsageSummary;
+  /** The selection that holds `record`. Its longest record fills the bar. */
+  selection: UsageSelection;
 }
 
-export function AppUsageRow({ name, record, summary }: AppUsageRowProps): ReactElement {
+export function AppUsageRow({ name, record, selection }: AppUsageRowProps): ReactElement {
   const { colors } = useTheme();
   const locale = useLocale();
   const durationText = formatUsageDuration(record.foregroundMs);
-  const shareText = formatShare(record.foregroundMs, summary.totalMs, locale);
-  // With no launch on record, the app was opened earlier or the system has dropped the event.
-  const detailTexts =
-    record.launches > 0 ? [formatLaunchCount(record.launches, locale), shareText] : [shareText];
-  const fullBarMs = Math.max(MS_PER_MINUTE, summary.records[0]?.foregroundMs ?? 0);
+  const detailTexts = listRecordDetails(record, selection, locale);
+  const [longestRecord] = getSelectedSummary(selection).records;
+  const fullBarMs = Math.max(MS_PER_MINUTE, longestRecord?.foregroundMs ?? 0);
+  // Month dates its launch counts, so its details need a line of their own.
+  const isInline = selection.report.period !== 'month';
 
   return (
     <View
@@ -35,7 +36,7 @@ export function AppUsageRow({ name, record, summary }: AppUsageRowProps): ReactE
       style={usageLayout.appRow}
     >
       <View style={styles.textRow}>
-        <View style={styles.description}>
+        <View style={[styles.description, isInline && styles.inlineDescription]}>
           <AppText numberOfLines={1} variant="bodyStrong">
             {name}
           </AppText>
@@ -45,15 +46,21 @@ export function AppUsageRow({ name, record, summary }: AppUsageRowProps): ReactE
         </View>
         <AppText variant="bodyStrong">{durationText}</AppText>
       </View>
-      <ProgressBar value={record.foregroundMs} max={fullBarMs} color={colors.accent} />
+      {/* The key keeps a recycled row from animating from another app's value. */}
+      <ProgressBar
+        key={record.packageName}
+        value={record.foregroundMs}
+        max={fullBarMs}
+        color={colors.accent}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   textRow: { flexDirection: 'row', gap: SPACING.sm },
-  description: {
-    flex: 1,
+  description: { flex: 1 },
+  inlineDescription: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,54 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSelectedSummary } from '../../domain/usage/usageSelection';
 import {
-  formatPeriodTitle,
-  formatSegmentTitle,
+  formatSelectionTitle,
   formatTotalDetail,
   formatUsageDuration,
 } from '../../domain/usage/usageText';
 import { useLocale } from '../../hooks/useLocale';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
+import { SegmentButtons } from './SegmentButtons';
 import { UsageChart, type UsageChartProps } from './UsageChart';
 import { usageLayout } from './usageLayout';
 
-interface UsageChartCardProps extends UsageChartProps {
-  onClearSelection(): void;
-}
-
-export function UsageChartCard({
-  onClearSelection,
-  ...chartProps
-}: UsageChartCardProps): ReactElement {
-  const { report, selectedSegment } = chartProps;
+export function UsageChartCard({ selection, onSelectSegment }: UsageChartProps): ReactElement {
   const locale = useLocale();
   return (
     <Card style={usageLayout.chartCard}>
       <View aria-live="polite">
         <View style={usageLayout.titleRow}>
           <AppText variant="smallStrong" colorRole="secondaryText" style={styles.title}>
-            {selectedSegment
-              ? formatSegmentTitle(report, selectedSegment, locale)
-              : formatPeriodTitle(report, locale)}
+            {formatSelectionTitle(selection, locale)}
           </AppText>
-          {selectedSegment && (
-            <Chip
-              icon="arrow-undo-outline"
-              label={`Whole ${report.period}`}
-              accessibilityLabel={`Show whole ${report.period}`}
-              onPress={onClearSelection}
-            />
+          {selection.segment && (
+            <SegmentButtons selection={selection} onSelectSegment={onSelectSegment} />
           )}
         </View>
         <AppText adjustsFontSizeToFit numberOfLines={1} role="heading" variant="figure">
-          {formatUsageDuration((selectedSegment ?? report).totalMs)}
+          {formatUsageDuration(getSelectedSummary(selection).totalMs)}
         </AppText>
         <AppText variant="small" colorRole="secondaryText">
-          {formatTotalDetail(report, selectedSegment, locale)}
+          {formatTotalDetail(selection, locale)}
         </AppText>
       </View>
-      <UsageChart {...chartProps} />
+      <UsageChart selection={selection} onSelectSegment={onSelectSegment} />
     </Card>
   );
 }

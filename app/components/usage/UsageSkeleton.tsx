@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
+import type { UsagePeriod } from '../../domain/usage/usagePeriod';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
 import type { TextVariant } from '../../theme/typography';
@@ -24,7 +25,7 @@ function SkeletonLine({ variant, width }: SkeletonLineProps): ReactElement {
   );
 }
 
-export function UsageSkeleton({ hasNote }: { hasNote: boolean }): ReactElement {
+export function UsageSkeleton({ period }: { period: UsagePeriod }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -42,7 +43,10 @@ export function UsageSkeleton({ hasNote }: { hasNote: boolean }): ReactElement {
       <ListCard>
         {Array.from({ length: COLLAPSED_ROW_COUNT }, (_, index) => (
           <View key={index} style={usageLayout.appRow}>
-            <SkeletonLine variant="bodyStrong" width="45%" />
+            <View>
+              <SkeletonLine variant="bodyStrong" width="45%" />
+              {period === 'month' && <SkeletonLine variant="small" width="60%" />}
+            </View>
             <ProgressBar value={0} max={1} color={colors.accent} />
           </View>
         ))}
@@ -50,9 +54,8 @@ export function UsageSkeleton({ hasNote }: { hasNote: boolean }): ReactElement {
           <SkeletonLine variant="body" width="35%" />
         </View>
       </ListCard>
-      {hasNote && (
+      {period === 'month' && (
         <View style={usageLayout.note}>
-          <SkeletonLine variant="caption" width="100%" />
           <SkeletonLine variant="caption" width="70%" />
         </View>
       )}

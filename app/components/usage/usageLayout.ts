@@ -15,5 +15,11 @@ export const usageLayout = StyleSheet.create({
     zIndex: 1,
   },
   appRow: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SIZES.cardPaddingVertical },
-  note: { paddingHorizontal: SPACING.lg },
+  note: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
 });

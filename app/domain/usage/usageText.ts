@@ -2,7 +2,8 @@ import type { Formatters } from '../common/formatters';
 import { selectPlural } from '../common/text';
 import { type DateKey, getLocalDate } from '../time/calendar';
 import { getLocalTime, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../time/timeOfDay';
-import type { UsageReport, UsageSegment, UsageSummary } from './usageReport';
+import type { UsageRecord, UsageReport, UsageSegment, UsageSummary } from './usageReport';
+import { getSelectedSummary, includesSource, type UsageSelection } from './usageSelection';
 
 const AXIS_TIMES = ['06:00', '12:00', '18:00'];
 
@@ -17,7 +18,7 @@ export function formatUsageDuration(durationMs: number): string {
   return minutes === 0 && durationMs > 0 ? '<1 min' : `${minutes} min`;
 }
 
-export function formatLaunchCount(launchCount: number, formatters: Formatters): string {
+function formatLaunchCount(launchCount: number, formatters: Formatters): string {
   return `${formatters.formatNumber(launchCount)} ${selectPlural(launchCount, 'open')}`;
 }
 
@@ -30,12 +31,6 @@ function formatDateRange(firstDate: DateKey, lastDate: DateKey, formatters: Form
   return [...new Set([firstDate, lastDate])]
     .map((date) => formatters.formatDate(date, 'monthDayShort'))
     .join(' to ');
-}
-
-export function formatPeriodTitle(report: UsageReport, formatters: Formatters): string {
-  return report.period === 'day'
-    ? 'Today'
-    : formatDateRange(report.firstDate, report.today, formatters);
 }
 
 export function formatSegmentTitle(
@@ -51,6 +46,18 @@ export function formatSegmentTitle(
     case 'month':
       return formatDateRange(getLocalDate(startMs), getLocalDate(endMs - 1), formatters);
   }
+}
+
+export function formatSelectionTitle(
+  { report, segment }: UsageSelection,
+  formatters: Formatters,
+): string {
+  if (segment) {
+    return formatSegmentTitle(report, segment, formatters);
+  }
+  return report.period === 'day'
+    ? 'Today'
+    : formatDateRange(report.firstDate, report.today, formatters);
 }
 
 export function formatAxisLabel(
@@ -70,10 +77,9 @@ function countLaunches({ records }: UsageSummary): number {
   return records.reduce((count, record) => count + record.launches, 0);
 }
 
-/** Returns the line under the total of `segment`, or of the whole report if it is undefined. */
+/** Returns the line under the total. */
 export function formatTotalDetail(
-  report: UsageReport,
-  segment: UsageSegment | undefined,
+  { report, segment }: UsageSelection,
   formatters: Formatters,
 ): string {
   if (segment) {
@@ -87,24 +93,37 @@ export function formatTotalDetail(
   return `${formatUsageDuration(report.dailyAverageMs)} a day on average`;
 }
 
-/** Explains which figures of `segment`, or of the whole report, are incomplete; null if none is. */
+/** Returns the share of `record` and its launch count, with a date if that covers less time. */
+export function listRecordDetails(
+  record: UsageRecord,
+  selection: UsageSelection,
+  formatters: Formatters,
+): string[] {
+  const { totalMs } = getSelectedSummary(selection);
+  const shareText = formatShare(record.foregroundMs, totalMs, formatters);
+  const { firstEventMs } = selection.report;
+  // With no launch on record, the app was opened earlier or the system has dropped the event.
+  if (record.launches === 0 || firstEventMs === null) {
+    return [shareText];
+  }
+  const launchText = formatLaunchCount(record.launches, formatters);
+  if (!includesSource(selection, 'bucket')) {
+    return [shareText, launchText];
+  }
+  const dateText = formatters.formatDate(getLocalDate(firstEventMs), 'monthDayShort');
+  return [shareText, `${launchText} since ${dateText}`];
+}
+
+/** Explains which figures of `selection` are incomplete; null if none is. */
 export function formatCoverageNote(
-  report: UsageReport,
-  segment: UsageSegment | undefined,
+  selection: UsageSelection,
   formatters: Formatters,
 ): string | null {
-  const sources = (segment ? [segment] : report.segments).map(({ source }) => source);
-  if (sources.includes('noData')) {
-    const dateText = formatters.formatDate(report.firstDate, 'monthDay');
-    return `Android has no daily detail before ${dateText}, so earlier days are not in the total or the average.`;
+  if (includesSource(selection, 'noData')) {
+    const dateText = formatters.formatDate(selection.report.firstDate, 'monthDay');
+    return `Android has no daily detail before ${dateText}, so earlier days are not counted.`;
   }
-  if (!sources.includes('bucket')) {
-    return null;
-  }
-  const bucketNote = 'Older weeks use Android’s totals, which can differ from Week.';
-  if (report.firstEventMs === null || (segment && segment.endMs <= report.firstEventMs)) {
-    return `Opens are no longer known. ${bucketNote}`;
-  }
-  const dateText = formatters.formatDate(getLocalDate(report.firstEventMs), 'monthDayShort');
-  return `Opens are counted from ${dateText}. ${bucketNote}`;
+  return includesSource(selection, 'bucket')
+    ? 'For older weeks Android keeps no opens, only totals, which can differ from Week.'
+    : null;
 }

@@ -8,7 +8,7 @@ import { useIsScreenVisible, useToday } from '../useSystemState';
 
 const SLOW_QUERY_TIMEOUT_MS = 5000;
 
-type UsageQueryState =
+export type UsageQueryState =
   | { status: 'loading' | 'slow' | 'empty' | 'noAccess' | 'failed' }
   | { status: 'loaded'; report: UsageReport };
 

@@ -8,6 +8,8 @@ test('screen time periods', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.tapButton('Wellbeing');
   await phone.saveScreenshot('usage-day');
+  await phone.tapButton(/^03:00 to/);
+  await phone.saveScreenshot('usage-day-selected');
   await selectTab(page, 'Week');
   await phone.saveScreenshot('usage-week');
   await phone.tapButton(/^Saturday/);
@@ -21,15 +23,14 @@ test('screen time states', async ({ phone, page }) => {
   await phone.tapButton('Wellbeing');
   await selectTab(page, 'Month');
   await phone.tapButton(/^Show all/);
-  await phone
-    .getText(/^Regional Public/)
-    .last()
-    .scrollIntoViewIfNeeded();
+  await phone.getButton(/^Show fewer/).scrollIntoViewIfNeeded();
   await phone.saveScreenshot('usage-max-limits');
 
   await page.evaluate(() => window.tarnPreview.device.usageSource.delayNextQuery(60_000));
   await selectTab(page, 'Day');
   await phone.saveScreenshot('usage-loading');
+  await phone.advanceClock(5000);
+  await phone.saveScreenshot('usage-slow');
 
   await page.evaluate(() =>
     window.tarnPreview.device.usageSource.setHistory((nowMs) => ({
