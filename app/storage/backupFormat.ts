@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createHistorySchema } from '../domain/backup/historySchema';
 import { timestampSchema, toTimestamp } from '../domain/time/calendar';
 import { COLLECTIONS } from './collections';
 import { SCHEMA_VERSION } from './envelope';
+import { createHistorySchema } from './logSchemas';
 import type { StoredData } from './storedData';
 
 export const FORMAT_NAME = 'tarn-backup';

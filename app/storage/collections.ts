@@ -29,7 +29,7 @@ import {
   grayscaleScheduleSchema,
 } from '../domain/grayscale/grayscaleSchedule';
 import { type Habit, habitSchema } from '../domain/habits/habit';
-import { type MonthLog, monthLogSchema } from '../domain/habits/habitLog';
+import type { MonthLog } from '../domain/habits/habitLog';
 import {
   type HandledResponse,
   handledResponseSchema,
@@ -37,14 +37,19 @@ import {
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain/settings/settings';
 import { type Task, taskSchema } from '../domain/tasks/task';
 import type { MonthKey } from '../domain/time/calendar';
+import { createMonthLogSchema, salvageMonthLog } from './logSchemas';
+import { salvageData } from './salvageData';
+import { salvageHabits } from './salvageHabits';
 
 /** One stored value: its key, its schema, and what stands in when nothing usable is stored. */
 export interface Collection<Data, Key extends string = string> {
   key: Key;
   schema: z.ZodType<Data>;
   defaultData: Data;
-  /** Replaces the damaged parts of a stored value, where `defaultData` would be wrong for that. */
-  recoveryData?: Data;
+  /** Returns the usable part of damaged data. The default is `salvageData` with `defaultData`. */
+  salvage?(data: unknown): Data;
+  /** Holds nothing that the user entered, so its loss is no reason to offer the snapshot. */
+  isDisposable?: boolean;
 }
 
 export const HABIT_LOG_KEY_PREFIX = 'habitLogs/';
@@ -54,19 +59,22 @@ export const SETTINGS_COLLECTION: Collection<Settings, 'settings'> = {
   schema: settingsSchema,
   defaultData: DEFAULT_SETTINGS,
   // Damaged settings are not a first launch, so Home opens.
-  recoveryData: { ...DEFAULT_SETTINGS, onboardingDone: true },
+  salvage: (data) =>
+    salvageData(settingsSchema, data, { ...DEFAULT_SETTINGS, onboardingDone: true }),
 };
 
 export const HABITS_COLLECTION: Collection<Habit[], 'habits'> = {
   key: 'habits',
   schema: z.array(habitSchema),
   defaultData: [],
+  salvage: salvageHabits,
 };
 
 export const HANDLED_RESPONSES_COLLECTION: Collection<HandledResponse[], 'handledResponses'> = {
   key: 'handledResponses',
   schema: z.array(handledResponseSchema),
   defaultData: [],
+  isDisposable: true,
 };
 
 export const HIDDEN_APPS_COLLECTION: Collection<HiddenApp[], 'hiddenApps'> = {
@@ -97,6 +105,7 @@ export const BELL_DISMISSALS_COLLECTION: Collection<BellDismissal[], 'bellDismis
   key: 'bellDismissals',
   schema: z.array(bellDismissalSchema),
   defaultData: [],
+  isDisposable: true,
 };
 
 export const FOCUS_CONFIG_COLLECTION: Collection<FocusConfig, 'focusConfig'> = {
@@ -109,6 +118,7 @@ export const FOCUS_SESSION_COLLECTION: Collection<FocusSession, 'focusSession'> 
   key: 'focusSession',
   schema: focusSessionSchema,
   defaultData: IDLE_FOCUS_SESSION,
+  isDisposable: true,
 };
 
 export const GRAYSCALE_SCHEDULE_COLLECTION: Collection<GrayscaleSchedule, 'grayscaleSchedule'> = {
@@ -121,6 +131,7 @@ export const SNAPSHOT_RECORD_COLLECTION: Collection<SnapshotRecord, 'snapshotRec
   key: 'snapshotRecord',
   schema: snapshotRecordSchema,
   defaultData: DEFAULT_SNAPSHOT_RECORD,
+  isDisposable: true,
 };
 
 /** Every collection with a fixed key. Loading, backup, restore and reset derive from this list. */
@@ -140,5 +151,11 @@ export const COLLECTIONS = [
 ];
 
 export function getHabitLogCollection(month: MonthKey): Collection<MonthLog> {
-  return { key: `${HABIT_LOG_KEY_PREFIX}${month}`, schema: monthLogSchema, defaultData: {} };
+  return {
+    key: `${HABIT_LOG_KEY_PREFIX}${month}`,
+    // Every log calls this function for the key alone, so the schema is built only for a read.
+    schema: z.lazy(() => createMonthLogSchema(month)),
+    defaultData: {},
+    salvage: (data) => salvageMonthLog(month, data),
+  };
 }

@@ -31,7 +31,7 @@ export interface Database extends Pick<WriteQueue, 'runTransaction' | 'flush'> {
    * caller discards the result if `getGeneration` has changed since the call.
    */
   read<Data>(collection: Collection<Data>): Promise<Data | null>;
-  /** Resolves to null if the keys could not be read. */
+  /** Like `read`, resolves to null on a failure or if `getGeneration` has changed since the call. */
   listKeys(prefix: string): Promise<string[] | null>;
   write<Data>(collection: Collection<Data>, data: Data): void;
   /**
@@ -40,6 +40,8 @@ export interface Database extends Pick<WriteQueue, 'runTransaction' | 'flush'> {
    */
   replaceAll(data: StoredData, onCommit: () => void): Promise<void>;
   addReplacementListener(listener: (data: StoredData) => void): void;
+  /** `listener` runs in the transaction that replaces a damaged value, unless it is disposable. */
+  addDataLossListener(listener: () => void): void;
   /** Returns how many times `replaceAll` has succeeded in this process. */
   getGeneration(): number;
   /** Rejects on an I/O error. */
@@ -53,6 +55,7 @@ export function createDatabase(keyValueStorage: KeyValueStorage, clock: Clock): 
   );
   const { enqueue, runTransaction, flush } = writeQueue;
   const replacementListeners: ((data: StoredData) => void)[] = [];
+  const dataLossListeners: (() => void)[] = [];
   let generation = 0;
 
   function setReadFailure(key: string, failure: ReadFailure | undefined): void {
@@ -75,6 +78,9 @@ export function createDatabase(keyValueStorage: KeyValueStorage, clock: Clock): 
     runTransaction(() => {
       enqueue(`${RECOVERY_KEY_PREFIX}${collection.key}/${clock.getNowMs()}`, rawValue);
       write(collection, salvagedData);
+      if (!collection.isDisposable) {
+        dataLossListeners.forEach((listener) => listener());
+      }
     });
     health.setState({ hasRecoveredValue: true });
   }
@@ -105,14 +111,13 @@ export function createDatabase(keyValueStorage: KeyValueStorage, clock: Clock): 
   }
 
   async function listKeys(prefix: string): Promise<string[] | null> {
-    try {
-      const keys = await keyValueStorage.getAllKeys();
-      setReadFailure(prefix, undefined);
-      return keys.filter((key) => key.startsWith(prefix));
-    } catch {
-      setReadFailure(prefix, 'ioError');
+    const readGeneration = generation;
+    const keys = await keyValueStorage.getAllKeys().catch(() => null);
+    if (generation !== readGeneration) {
       return null;
     }
+    setReadFailure(prefix, keys === null ? 'ioError' : undefined);
+    return keys?.filter((key) => key.startsWith(prefix)) ?? null;
   }
 
   function replaceAll(data: StoredData, onCommit: () => void): Promise<void> {
@@ -144,6 +149,7 @@ export function createDatabase(keyValueStorage: KeyValueStorage, clock: Clock): 
     flush,
     replaceAll,
     addReplacementListener: (listener) => void replacementListeners.push(listener),
+    addDataLossListener: (listener) => void dataLossListeners.push(listener),
     getGeneration: () => generation,
     deleteRecoveryValues,
   };

@@ -15,22 +15,32 @@ export function encodeValue(data: unknown): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
 }
 
+function salvageValue<Data>(
+  { schema, defaultData, salvage }: Collection<Data>,
+  data: unknown,
+): DecodeResult<Data> {
+  return {
+    status: 'damaged',
+    data: salvage ? salvage(data) : salvageData(schema, data, defaultData),
+  };
+}
+
 export function decodeValue<Data>(
-  { schema, defaultData, recoveryData = defaultData }: Collection<Data>,
+  collection: Collection<Data>,
   rawValue: string,
 ): DecodeResult<Data> {
   let envelope: z.infer<typeof envelopeSchema>;
   try {
     envelope = envelopeSchema.parse(JSON.parse(rawValue));
   } catch {
-    return { status: 'damaged', data: recoveryData };
+    return salvageValue(collection, undefined);
   }
   if (envelope.schemaVersion > SCHEMA_VERSION) {
     return { status: 'newerVersion' };
   }
-  const result = schema.safeParse(envelope.data);
+  const result = collection.schema.safeParse(envelope.data);
   if (!result.success) {
-    return { status: 'damaged', data: salvageData(schema, envelope.data, recoveryData) };
+    return salvageValue(collection, envelope.data);
   }
   return { status: 'valid', data: result.data };
 }

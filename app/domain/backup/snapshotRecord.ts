@@ -3,7 +3,8 @@ import { dateKeySchema } from '../time/calendar';
 
 /**
  * What the database knows about the snapshot file. The record is lost together with the database,
- * so a file that exists while `canOverwrite` is false holds the only copy of the user's data.
+ * and reset when a value is damaged, so a file that exists while `canOverwrite` is false may hold
+ * the only copy of the user's data.
  */
 export const snapshotRecordSchema = z.object({
   canOverwrite: z.boolean(),

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { DEFAULT_SNAPSHOT_RECORD } from '../../domain/backup/snapshotRecord';
 import { type DateKey, getLocalDate } from '../../domain/time/calendar';
 import { serializeBackup } from '../../storage/backupFormat';
+import { SNAPSHOT_RECORD_COLLECTION } from '../../storage/collections';
 import type { ReadonlyStore } from '../../stores/collectionStore';
 import type { RuntimeDependencies } from '../runtimeDependencies';
 import { createSerialTask } from '../serialTask';
@@ -10,7 +12,7 @@ const OFFER_MESSAGE = 'Your earlier data can still be restored in Settings.';
 const FAILURE_MESSAGE = 'Today’s safety copy of your data could not be saved. See Settings.';
 
 interface SnapshotState {
-  /** Storage was found empty, a snapshot exists, and the user has not yet said what to do. */
+  /** Storage was found empty or damaged, a snapshot exists, and the user has not yet answered. */
   isOffered: boolean;
   hasFailed: boolean;
 }
@@ -47,6 +49,20 @@ export function startDailySnapshot(
     return snapshotRecord.update((record) =>
       record.canOverwrite ? record : { ...record, canOverwrite: true },
     );
+  }
+
+  function forbidOverwrite(): void {
+    const didUpdate = snapshotRecord.update(() => DEFAULT_SNAPSHOT_RECORD);
+    if (didUpdate) {
+      return;
+    }
+    // The record holds no user data, so it is safe to write unread. A read in flight still returns
+    // the earlier value, so the reset is repeated when that read ends.
+    database.write(SNAPSHOT_RECORD_COLLECTION, DEFAULT_SNAPSHOT_RECORD);
+    const unsubscribe = snapshotRecord.subscribe(() => {
+      unsubscribe();
+      snapshotRecord.update(() => DEFAULT_SNAPSHOT_RECORD);
+    });
   }
 
   async function refreshOffer(): Promise<void> {
@@ -97,6 +113,7 @@ export function startDailySnapshot(
     setState({ hasFailed: !didSucceed });
   });
 
+  database.addDataLossListener(forbidOverwrite);
   snapshotRecord.subscribe(() => void offerTask.requestRun());
   lifecycle.subscribe((isActive) => (isActive ? showDailyWarning() : void saveTask.requestRun()));
 

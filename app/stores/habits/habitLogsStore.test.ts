@@ -1,6 +1,8 @@
 import { createTestHabit } from '../../../test/fixtures/habits';
 import { createDeviceWithHabit } from '../../../test/support/habitRuntime';
+import { WATER_HABIT_ID } from '../../domain/habits/waterHabit';
 import { createDatabase } from '../../storage/database';
+import { encodeValue } from '../../storage/envelope';
 import { createHabitLogsStore } from './habitLogsStore';
 
 function createSeededStore() {
@@ -59,6 +61,41 @@ describe('habitLogsStore', () => {
 
     expect(listLoadedMonths(store)).toEqual(['2027-01']);
     expect(store.getState().historyStatus).toBe('failed');
+  });
+
+  it('ignores a key that names no month', async () => {
+    const { storage, store } = createSeededStore();
+    storage.valuesByKey.set('habitLogs/2027-13', storage.valuesByKey.get('habitLogs/2027-01'));
+
+    await store.loadHistory();
+
+    expect(listLoadedMonths(store)).toEqual(['2026-12', '2027-01']);
+  });
+
+  it.each([
+    ['a date of another month', { amountsByDate: { '2027-01-21': 3, '2027-02-01': 1 } }],
+    ['a negative amount', { amountsByDate: { '2027-01-21': 3, '2027-01-22': -1 } }],
+    ['a skip in another month', { skippedDates: ['2027-02-01'] }],
+    ['skips that are not a list', { skippedDates: null }],
+  ])('drops only %s from a stored month', async (_, invalidFields) => {
+    const { storage, store } = createSeededStore();
+    const validLog = { amountsByDate: { '2027-01-21': 3 }, skippedDates: [] };
+    const storedLog = { [WATER_HABIT_ID]: { ...validLog, ...invalidFields } };
+    storage.valuesByKey.set('habitLogs/2027-01', encodeValue(storedLog));
+
+    await store.loadMonth('2027-01');
+
+    expect(store.getState().logsByMonth['2027-01']).toEqual({ [WATER_HABIT_ID]: validLog });
+  });
+
+  it('keeps a loaded history when the keys can no longer be listed', async () => {
+    const { storage, store } = createSeededStore();
+    await store.loadHistory();
+    storage.getAllKeys = () => Promise.reject(new Error('disk I/O error'));
+
+    await store.loadHistory();
+
+    expect(store.getState().historyStatus).toBe('ready');
   });
 
   it('reads a failed month again on a retry', async () => {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { LogsByMonth, MonthLog } from '../../domain/habits/habitLog';
-import type { MonthKey } from '../../domain/time/calendar';
+import { type MonthKey, monthKeySchema } from '../../domain/time/calendar';
 import { getHabitLogCollection, HABIT_LOG_KEY_PREFIX } from '../../storage/collections';
 import type { Database } from '../../storage/database';
 import type { LoadStatus, ReadonlyStore } from '../collectionStore';
@@ -35,7 +35,10 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
     setState(({ logsByMonth }) => ({ logsByMonth: { ...logsByMonth, ...changedLogs } }));
   }
 
-  /** Reads `months` and publishes them in one state change, so subscribers recompute once. */
+  /**
+   * Reads `months` one at a time, so that frames and taps run in between, and publishes them in one
+   * state change, so that subscribers recompute once.
+   */
   async function readMonths(months: MonthKey[]): Promise<void> {
     const generation = database.getGeneration();
     const loadedLogs: LogsByMonth = {};
@@ -67,9 +70,14 @@ export function createHabitLogsStore(database: Database): HabitLogsStore {
   }
 
   async function loadHistory(): Promise<void> {
+    if (store.getState().historyStatus === 'ready') {
+      return;
+    }
     const generation = database.getGeneration();
     const keys = await database.listKeys(HABIT_LOG_KEY_PREFIX);
-    const storedMonths = (keys ?? []).map((key) => key.slice(HABIT_LOG_KEY_PREFIX.length));
+    const storedMonths = (keys ?? [])
+      .map((key) => key.slice(HABIT_LOG_KEY_PREFIX.length))
+      .filter((month) => monthKeySchema.safeParse(month).success);
     const didLoadMonths = await loadMonths(storedMonths);
     if (generation === database.getGeneration()) {
       setState({ historyStatus: keys !== null && didLoadMonths ? 'ready' : 'failed' });
