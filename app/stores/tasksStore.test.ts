@@ -86,6 +86,17 @@ describe('the stored size', () => {
 
     const result = store.editTask(task.id, { title: `a${'\u0301'.repeat(1e6)}`, dueDate: null });
 
+    expect(result.message).toBe('Use 200 characters or fewer.');
+  });
+
+  it('refuses an edit that takes the titles past 1.4 MB', async () => {
+    const title = FAMILY_EMOJI.repeat(200);
+    const task = createTestTask();
+    const longTasks = Array.from({ length: 279 }, () => createTestTask({ title }));
+    const { store } = await startWithTasks([task, ...longTasks]);
+
+    const result = store.editTask(task.id, { title, dueDate: null });
+
     expect(result.message).toBe('Your task list is full. Delete some to make room.');
   });
 });

@@ -1,8 +1,17 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
+/**
+ * A grapheme can hold any number of combining marks, and Android cannot read a stored value above
+ * about 2 MB. The longest emoji sequence has 15 code units.
+ */
+const MAX_CODE_UNITS_PER_CHARACTER = 16;
+
 /** Compares by user-perceived characters, so an emoji sequence counts as one. */
 export function isWithinLength(text: string, maxLength: number): boolean {
+  if (text.length > maxLength * MAX_CODE_UNITS_PER_CHARACTER) {
+    return false;
+  }
   return text.length <= maxLength || countGraphemes(text) <= maxLength;
 }
 
