@@ -1,6 +1,7 @@
 import { createTestHabit } from '../../../test/fixtures/habits';
 import { advanceTo, listDeliveryTimes, startWithHabit } from '../../../test/support/reminders';
 import { startRuntime } from '../../../test/support/testDevice';
+import { toEpochMs } from '../../domain/time/timeOfDay';
 
 const ADD_ONE = { type: 'addUnits', unitCount: 1 };
 const habit = createTestHabit({ dailyTarget: 8, reminderTimes: ['18:00'] });
@@ -114,6 +115,28 @@ describe('the reminders sync', () => {
     advanceTo(device, '2027-01-22', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-22 18:00']);
+  });
+
+  it('schedules a new reminder while today’s log is unreadable', async () => {
+    const { device } = await startWithHabit({ ...habit, reminderTimes: [] });
+    device.keyValueStorage.failNextRead('habitLogs/2027-01');
+    const runtime = await startRuntime(device);
+
+    runtime.stores.habitActions.setReminderTimes(habit.id, ['19:00']);
+    await runtime.waitUntilIdle();
+    advanceTo(device, '2027-01-21', '23:59');
+
+    expect(listDeliveryTimes(device)).toEqual(['2027-01-21 19:00']);
+  });
+
+  it('stays silent when the clock is set back to a date whose target is met', async () => {
+    const { device, runtime } = await startWithHabit(habit, { '2027-01-20': 8, '2027-01-21': 8 });
+
+    device.clock.setTime(toEpochMs('2027-01-20', '14:00'));
+    await runtime.waitUntilIdle();
+    advanceTo(device, '2027-01-20', '23:59');
+
+    expect(listDeliveryTimes(device)).toEqual([]);
   });
 
   it('reports a failure to schedule', async () => {

@@ -7,6 +7,7 @@ import {
 } from '../../domain/reminders/reminderPolicy';
 import { addDays, type DateKey, getLocalDate, getMonthKey } from '../../domain/time/calendar';
 import type { Notifier } from '../../services/Notifier';
+import type { Unsubscribe } from '../../services/subscription';
 import type { RuntimeDependencies } from '../runtimeDependencies';
 import type { DeviceSync } from '../syncScheduler';
 import { createReminderScheduler } from './reminderScheduler';
@@ -30,6 +31,7 @@ export function createRemindersSync({ services, stores }: RuntimeDependencies): 
   const { clock, notifier } = services;
   const scheduler = createReminderScheduler(notifier);
   let appliedPolicyJson: string | null = null;
+  let initialHabits: Habit[] | undefined;
   let couldScheduleExactAlarms: boolean | undefined;
 
   async function syncPolicy(habits: Habit[], today: DateKey): Promise<void> {
@@ -60,15 +62,34 @@ export function createRemindersSync({ services, stores }: RuntimeDependencies): 
     await stores.habitLogs.loadMonth(getMonthKey(addDays(today, -1)));
     const didLoadToday = await stores.habitLogs.loadMonth(getMonthKey(today));
     const { data: habits, status } = stores.habits.getState();
-    if (status === 'ready' && didLoadToday) {
-      await syncPolicy(habits, today);
-      await syncAlarms(habits, today);
+    if (status !== 'ready') {
+      return;
     }
+    initialHabits ??= habits;
+    // Without today's log, only the device's policy knows which targets are met. It is kept until a
+    // habit is edited, when a needless reminder is the lesser fault beside a missing one.
+    if (didLoadToday || habits !== initialHabits) {
+      await syncPolicy(habits, today);
+    }
+    await syncAlarms(habits, today);
+  }
+
+  function subscribeToDateChange(listener: () => void): Unsubscribe {
+    return stores.system.subscribe((state, previousState) => {
+      if (state.today !== previousState.today) {
+        listener();
+      }
+    });
   }
 
   return {
     id: 'reminders',
-    sources: [stores.habits, stores.habitLogs, stores.permissions],
+    sources: [
+      stores.habits,
+      stores.habitLogs,
+      stores.permissions,
+      { subscribe: subscribeToDateChange },
+    ],
     run: syncReminders,
   };
 }
