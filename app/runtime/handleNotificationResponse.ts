@@ -28,6 +28,7 @@ function handleFocusResponse(
   }
   const session = focusSession.getState().data;
   if (isSessionActive(session) && getPhaseKey(session) === payload.phaseKey) {
+    focusSession.endAlertedPhase(payload.phaseKey);
     focusSession.confirmNextPhase();
   }
 }

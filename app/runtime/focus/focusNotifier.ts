@@ -16,6 +16,7 @@ interface FocusNotifier {
   /** Shows `alert` now, unless its alarm has already delivered it. */
   ensureAlertDelivered(alert: NotificationPayload): Promise<void>;
   clearNotification(): Promise<void>;
+  getPresentedPayload(): Promise<NotificationPayload | undefined>;
 }
 
 function findFocusPayload(requests: NotificationRequest[]): NotificationPayload | undefined {
@@ -25,6 +26,10 @@ function findFocusPayload(requests: NotificationRequest[]): NotificationPayload 
 export function createFocusNotifier(notifier: Notifier): FocusNotifier {
   /** Null once canceled. Undefined at start, when an earlier process may have left an alarm. */
   let appliedAlarmJson: string | null | undefined;
+
+  async function getPresentedPayload(): Promise<NotificationPayload | undefined> {
+    return findFocusPayload(await notifier.listPresented());
+  }
 
   async function cancelAlarm(): Promise<void> {
     if (appliedAlarmJson !== null) {
@@ -41,7 +46,7 @@ export function createFocusNotifier(notifier: Notifier): FocusNotifier {
 
   async function showProgress(progress: NotificationPayload, alarm: FocusAlarm): Promise<void> {
     const alarmJson = JSON.stringify(alarm);
-    const presentedPayload = findFocusPayload(await notifier.listPresented());
+    const presentedPayload = await getPresentedPayload();
     if (alarmJson === appliedAlarmJson && shallow(presentedPayload, progress)) {
       return;
     }
@@ -55,7 +60,7 @@ export function createFocusNotifier(notifier: Notifier): FocusNotifier {
   async function ensureAlertDelivered(alert: NotificationPayload): Promise<void> {
     const wasAlarmPending = await isAlarmPending();
     await cancelAlarm();
-    const presentedPayload = findFocusPayload(await notifier.listPresented());
+    const presentedPayload = await getPresentedPayload();
     // With no notification and no pending alarm, the user has dismissed the alert.
     const isDelivered = presentedPayload ? shallow(presentedPayload, alert) : !wasAlarmPending;
     if (!isDelivered) {
@@ -65,10 +70,10 @@ export function createFocusNotifier(notifier: Notifier): FocusNotifier {
 
   async function clearNotification(): Promise<void> {
     await cancelAlarm();
-    if (findFocusPayload(await notifier.listPresented())) {
+    if (await getPresentedPayload()) {
       await notifier.dismiss(FOCUS_NOTIFICATION_ID);
     }
   }
 
-  return { showProgress, ensureAlertDelivered, clearNotification };
+  return { showProgress, ensureAlertDelivered, clearNotification, getPresentedPayload };
 }

@@ -42,7 +42,18 @@ export function createFocusAlarmSync({ services, stores }: RuntimeDependencies):
     }
   }
 
+  /** An alert in the shade proves that its phase has ended, whatever the clock says now. */
+  async function endAlertedPhase(): Promise<void> {
+    const payload = await focusNotifier.getPresentedPayload();
+    if (payload?.kind === 'focusAlert') {
+      stores.focusSession.endAlertedPhase(payload.phaseKey);
+    }
+  }
+
   async function syncFocusAlarm(): Promise<void> {
+    if (stores.focusSession.getState().data.state === 'running') {
+      await endAlertedPhase();
+    }
     const { data: session, status } = stores.focusSession.getState();
     if (status !== 'ready') {
       return;

@@ -63,6 +63,36 @@ describe('setting the clock back an hour', () => {
   });
 });
 
+describe('setting the clock back after the alert', () => {
+  it.each([
+    ['in the background', (device) => device.lifecycle.setActive(false)],
+    ['dead', (device) => device.killProcess()],
+  ])('does not repeat the alert with the process %s', async (_, leaveTarn) => {
+    const { device, runtime, advanceMinutes } = await startFocusSession();
+    leaveTarn(device);
+    await advanceMinutes(30);
+
+    device.clock.setTime(toEpochMs('2027-01-21', '14:20'));
+    await runtime.waitUntilIdle();
+    await startRuntime(device);
+    device.clock.advance(MS_PER_HOUR);
+
+    expect(listAlertTimes(device)).toEqual(['14:33']);
+  });
+
+  it('lets the alert’s button start the break', async () => {
+    const { device, advanceMinutes } = await startFocusSession();
+    device.killProcess();
+    await advanceMinutes(30);
+    device.clock.setTime(toEpochMs('2027-01-21', '14:20'));
+
+    await device.notifier.tapAction('focus', 'confirmPhase');
+    const { stores } = await startRuntime(device);
+
+    expect(stores.focusSession.getState().data.phase).toBe('break');
+  });
+});
+
 describe('a long break every 4 rounds', () => {
   it('follows rounds 4, 8 and 12, even if round 3 is confirmed an hour late', async () => {
     const { focusSession, advanceMinutes } = await startFocusSession();

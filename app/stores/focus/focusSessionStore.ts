@@ -1,4 +1,5 @@
 import { createId } from '../../domain/common/id';
+import { getPhaseKey } from '../../domain/focus/focusPhases';
 import type { FocusSession } from '../../domain/focus/focusSession';
 import { applyFocusEvent, type FocusEvent } from '../../domain/focus/focusStateMachine';
 import type { Clock } from '../../services/Clock';
@@ -18,6 +19,8 @@ export interface FocusSessionStore extends CollectionStore<FocusSession> {
   resetSession(): boolean;
   /** Ends a phase whose deadline has passed, or clamps its deadline after a clock change. */
   checkDeadline(): boolean;
+  /** Ends the running phase if its alert has `phaseKey`, even if the clock was set back since. */
+  endAlertedPhase(phaseKey: string): boolean;
 }
 
 export function createFocusSessionStore(
@@ -32,8 +35,23 @@ export function createFocusSessionStore(
     return store.update((session) => applyFocusEvent(session, event, config, clock.getNowMs()));
   }
 
+  function endAlertedPhase(phaseKey: string): boolean {
+    const config = focusConfig.getState().data;
+    return store.update((session) =>
+      session.state === 'running' && getPhaseKey(session) === phaseKey
+        ? applyFocusEvent(
+            session,
+            { type: 'checkDeadline' },
+            config,
+            Date.parse(session.phaseEndsAt),
+          )
+        : session,
+    );
+  }
+
   return {
     ...store,
+    endAlertedPhase,
     startSession: () => dispatchEvent({ type: 'start', sessionId: createId() }),
     pauseSession: () => dispatchEvent({ type: 'pause' }),
     resumeSession: () => dispatchEvent({ type: 'resume' }),
