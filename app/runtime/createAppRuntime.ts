@@ -96,14 +96,21 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     await waitUntilIdle();
   }
 
+  /** The user may have left to free up space, so a storage failure is retried on their return. */
+  function handleResume(): void {
+    void resumeTask.requestRun();
+    const { hasWriteFailure, readFailuresByKey } = database.health.getState();
+    if (hasWriteFailure || Object.values(readFailuresByKey).includes('ioError')) {
+      void retryTask.requestRun();
+    }
+  }
+
   services.notifier.setResponseHandler(handleResponse);
   watchSystemTime(dependencies);
   watchInstalledApps(dependencies);
   watchFocusDeadline(dependencies);
   watchLaunchRequests(dependencies);
-  services.lifecycle.subscribe((isActive) => {
-    void (isActive ? resumeTask.requestRun() : database.flush());
-  });
+  services.lifecycle.subscribe((isActive) => (isActive ? handleResume() : void database.flush()));
 
   return {
     ...dependencies,
