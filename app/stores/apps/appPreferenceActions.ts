@@ -39,6 +39,10 @@ function applyEdit<Data>(
   return store.update(transform) ? 'applied' : 'notLoaded';
 }
 
+function omitPackage(entries: HiddenApp[], packageName: string): HiddenApp[] {
+  return entries.filter((entry) => entry.packageName !== packageName);
+}
+
 export function createAppPreferenceActions(
   stores: AppPreferenceStores,
   clock: Clock,
@@ -56,13 +60,14 @@ export function createAppPreferenceActions(
 
   function hidePackage(packageName: string): AppEditResult {
     const hiddenAt = toTimestamp(clock.getNowMs());
-    return applyEdit(hiddenApps, (entries) => [...entries, { packageName, hiddenAt }]);
+    return applyEdit(hiddenApps, (entries) => [
+      ...omitPackage(entries, packageName),
+      { packageName, hiddenAt },
+    ]);
   }
 
   function unhidePackage(packageName: string): AppEditResult {
-    return applyEdit(hiddenApps, (entries) =>
-      entries.filter((entry) => entry.packageName !== packageName),
-    );
+    return applyEdit(hiddenApps, (entries) => omitPackage(entries, packageName));
   }
 
   function addFavorite(app: InstalledApp): AppEditResult {
