@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppListProvider } from './app/components/apps/AppListProvider';
 import { AppearanceProvider } from './app/components/common/AppearanceProvider';
 import { useIsOnboardingRequired } from './app/hooks/onboarding/useIsOnboardingRequired';
 import { useStartupStatus } from './app/hooks/useStartupStatus';
@@ -92,9 +93,11 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement | null {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <AppearanceProvider>
-                <AppNavigationContainer>
-                  <AppStack />
-                </AppNavigationContainer>
+                <AppListProvider>
+                  <AppNavigationContainer>
+                    <AppStack />
+                  </AppNavigationContainer>
+                </AppListProvider>
               </AppearanceProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

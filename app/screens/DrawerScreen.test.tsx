@@ -14,6 +14,17 @@ import { createTestDevice } from '../../test/support/testDevice';
 const MAIL = createTestApp('Mail');
 const WORK_MAIL = createTestApp('Mail', { userSerial: 10, isWorkProfile: true });
 
+describe('opening the Drawer', () => {
+  it('reuses the sorted list of Home', async () => {
+    await renderApp();
+    const getCompare = jest.spyOn(Intl.Collator.prototype, 'compare', 'get');
+
+    await pressButton('Apps');
+
+    expect(getCompare).not.toHaveBeenCalled();
+  });
+});
+
 describe('search', () => {
   it.each([
     ['ma', [MAIL]],

@@ -22,8 +22,9 @@ export function DrawerScrollView({
   ...scrollViewProps
 }: DrawerScrollViewProps): ReactElement {
   const [isAtTop, setIsAtTop] = useState(true);
+  // By default a drag that leaves the list's bounds would stop scrolling, without a fling.
+  const scrollGesture = useMemo(() => Gesture.Native().shouldCancelWhenOutside(false), []);
   // Android's scroll view takes every vertical drag, and cancels gestures that are not simultaneous.
-  const scrollGesture = useMemo(() => Gesture.Native(), []);
   const closeGesture = useCloseDrawerGesture()
     .enabled(isAtTop)
     .simultaneousWithExternalGesture(scrollGesture);

@@ -21,6 +21,10 @@ function createLetterResolver(languageTag: string): (name: string) => string {
     if (!ALPHABET_LETTER.test(capital)) {
       return FALLBACK_LETTER;
     }
+    // Skips the comparisons below, each of which calls into Java on Hermes.
+    if (LATIN_LETTERS.includes(capital)) {
+      return capital;
+    }
     return LATIN_LETTERS.find((letter) => collator.compare(letter, capital) === 0) ?? capital;
   }
 

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { buildAppList, type ListedApp } from '../../domain/apps/appList';
 import { useRuntime } from '../../runtime/runtimeContext';
@@ -11,7 +11,10 @@ interface AppList {
   status: LoadStatus;
 }
 
-export function useAppList(): AppList {
+export const AppListContext = createContext<AppList | null>(null);
+
+/** Builds the value of `AppListContext`. */
+export function useSortedAppList(): AppList {
   const { stores } = useRuntime();
   const { languageTag } = useLocale();
   const { apps: installedApps, status } = useStore(stores.installedApps);
@@ -21,5 +24,13 @@ export function useAppList(): AppList {
     () => buildAppList({ installedApps, hiddenApps, renamedApps, languageTag }),
     [installedApps, hiddenApps, renamedApps, languageTag],
   );
-  return { apps, status };
+  return useMemo(() => ({ apps, status }), [apps, status]);
+}
+
+export function useAppList(): AppList {
+  const appList = useContext(AppListContext);
+  if (appList === null) {
+    throw new Error('useAppList must be called under an AppListContext provider');
+  }
+  return appList;
 }
