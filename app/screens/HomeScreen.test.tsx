@@ -1,6 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
-import { App } from '../../App';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestApp } from '../../test/fixtures/apps';
 import {
   createDeviceBlockingClips,
@@ -10,10 +8,9 @@ import {
 import {
   pressButton,
   renderApp,
+  renderProfiledApp,
   runAndSettle,
-  seedFinishedOnboarding,
 } from '../../test/support/renderApp';
-import { startRuntime } from '../../test/support/testDevice';
 
 const HINT_TEXT = /Touch and hold one to add it here/;
 
@@ -100,17 +97,7 @@ describe('settings', () => {
 describe('an idle Home', () => {
   it('commits once a minute', async () => {
     const device = createDeviceWithFavorites(['Maps']);
-    seedFinishedOnboarding(device);
-    const runtime = await startRuntime(device);
-    const handleCommit = jest.fn();
-    render(
-      <Profiler id="app" onRender={handleCommit}>
-        <App runtime={runtime} />
-      </Profiler>,
-    );
-    await runAndSettle();
-    await runAndSettle(() => jest.advanceTimersByTime(1000));
-    handleCommit.mockClear();
+    const handleCommit = await renderProfiledApp(device);
 
     for (let second = 0; second < 180; second += 1) {
       await runAndSettle(() => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { App } from '../../App';
 import { SETTINGS_COLLECTION } from '../../app/storage/collections';
 import { decodeValue } from '../../app/storage/envelope';
@@ -9,6 +10,7 @@ import { createTestDevice, seedCollection, startRuntime } from './testDevice';
 type Role = Parameters<typeof screen.getByRole>[0];
 
 const PRESS_EVENT = { nativeEvent: {} };
+const ANIMATION_SETTLE_MS = 1000;
 
 /** Runs `action`, then lets the promises and renders that it started finish. */
 export async function runAndSettle(action: () => unknown = () => {}) {
@@ -42,6 +44,21 @@ export function seedFinishedOnboarding(device: FakeDevice) {
 export async function renderApp(device: FakeDevice = createTestDevice()) {
   seedFinishedOnboarding(device);
   return launchApp(device);
+}
+
+/** Starts Tarn at Home, and returns a mock that is called for each React commit after start-up. */
+export async function renderProfiledApp(device: FakeDevice) {
+  seedFinishedOnboarding(device);
+  const runtime = await startRuntime(device);
+  const handleCommit = jest.fn();
+  render(
+    <Profiler id="app" onRender={handleCommit}>
+      <App runtime={runtime} />
+    </Profiler>,
+  );
+  await runAndSettle();
+  await runAndSettle(() => jest.advanceTimersByTime(ANIMATION_SETTLE_MS));
+  return handleCommit.mockClear();
 }
 
 export async function pressControl(role: Role, name: string | RegExp) {
