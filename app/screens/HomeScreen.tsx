@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { FailureBanner } from '../components/common/FailureBanner';
 import { Screen } from '../components/common/Screen';
 import { CustomizeGestureArea } from '../components/home/CustomizeGestureArea';
 import { HomeContent } from '../components/home/HomeContent';
@@ -9,14 +10,17 @@ import { HomeGestureHint } from '../components/onboarding/HomeGestureHint';
 import { Wallpaper } from '../components/wallpapers/Wallpaper';
 import { useHomeTheme } from '../hooks/home/useHomeTheme';
 import { useOpenCustomize } from '../hooks/home/useOpenCustomize';
+import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useSwipeGesture } from '../hooks/useSwipeGesture';
 import type { ScreenProps } from '../navigation/routes';
 import { ThemeContext, useTheme } from '../theme/theme';
+import { SPACING } from '../theme/tokens';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const appTheme = useTheme();
   const homeTheme = useHomeTheme();
   const openCustomize = useOpenCustomize();
+  const [bannerSize, handleBannerLayout] = useMeasuredSize();
   const swipeGesture = useSwipeGesture({
     up: () => navigation.navigate('Drawer'),
     left: () => navigation.navigate('Tasks'),
@@ -26,6 +30,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     <ThemeContext value={appTheme}>
       <Wallpaper />
     </ThemeContext>
+  );
+  // Above the clock, the banner of a failed write would move the row that was just tapped.
+  const toolbar = (
+    <View>
+      <View onLayout={handleBannerLayout}>
+        <FailureBanner style={styles.banner} />
+      </View>
+      <CustomizeGestureArea>
+        <HomeToolbar />
+      </CustomizeGestureArea>
+    </View>
   );
 
   return (
@@ -39,14 +54,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <ThemeContext value={homeTheme}>
           <Screen
             shouldAvoidKeyboard={false}
+            hasFailureBanner={false}
             background={wallpaper}
-            toolbar={
-              <CustomizeGestureArea>
-                <HomeToolbar />
-              </CustomizeGestureArea>
-            }
+            toolbar={toolbar}
           >
-            <HomeContent />
+            <HomeContent bannerHeight={bannerSize?.height ?? 0} />
           </Screen>
         </ThemeContext>
         <HomeGestureHint />
@@ -57,4 +69,5 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
 const styles = StyleSheet.create({
   gestureArea: { flex: 1 },
+  banner: { paddingBottom: SPACING.sm },
 });

@@ -26,6 +26,16 @@ test.describe('Home', () => {
     await expect(phone.getHeading('Messages')).toBeHidden();
   });
 
+  test('the banner of a failed write moves nothing', async ({ phone, page }) => {
+    const initialBox = await phone.getButton('Phone').boundingBox();
+    await page.evaluate(() => window.tarnPreview.device.keyValueStorage.setDiskFull(true));
+
+    await phone.tapButton('Log Water');
+
+    await expect(phone.getButton('Retry')).toBeVisible();
+    expect(await phone.getButton('Phone').boundingBox()).toEqual(initialBox);
+  });
+
   test('a long press reorders a favorite', async ({ phone, page }) => {
     await phone.longPressOn(phone.getButton('Camera'));
     await phone.tapButton('Move earlier');

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useFailureNotice } from '../../hooks/useFailureNotice';
-import { SIZES, SPACING } from '../../theme/tokens';
 import { Notice } from './Notice';
 
-export function FailureBanner(): ReactElement | null {
+export function FailureBanner({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {
   const notice = useFailureNotice();
   if (notice === null) {
     return null;
   }
   return (
-    <View role="alert" style={styles.banner}>
+    <View role="alert" style={style}>
       <Notice {...notice} colorRole="error" />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SIZES.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-});

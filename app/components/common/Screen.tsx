@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { createThemedStyles } from '../../theme/theme';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { FailureBanner } from './FailureBanner';
@@ -21,6 +21,8 @@ interface ScreenProps {
   snackbarRightInset?: number;
   /** False for a screen without inputs that must keep its size under another screen's keyboard. */
   shouldAvoidKeyboard?: boolean;
+  /** False for a screen that positions `FailureBanner` itself. */
+  hasFailureBanner?: boolean;
   children: ReactNode;
 }
 
@@ -32,31 +34,27 @@ export function Screen({
   footer,
   snackbarRightInset = 0,
   shouldAvoidKeyboard = true,
+  hasFailureBanner = true,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const keyboardHeight = useKeyboardHeight();
   const insetPadding = {
     paddingTop: top,
     paddingRight: right,
-    paddingBottom: bottom,
+    paddingBottom: shouldAvoidKeyboard && isFocused ? Math.max(bottom, keyboardHeight) : bottom,
     paddingLeft: left,
   };
 
   return (
-    // The keyboard covers the bottom inset, so the offset takes that padding back.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={shouldAvoidKeyboard && isFocused}
-      keyboardVerticalOffset={-bottom}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       {isFocused && <ThemedSystemBars />}
       {background}
       <View style={[styles.column, insetPadding]}>
         {header}
-        <FailureBanner />
+        {hasFailureBanner && <FailureBanner style={styles.banner} />}
         <View style={styles.content}>
           {children}
           <View style={styles.overlay}>
@@ -66,13 +64,14 @@ export function Screen({
         </View>
         {footer}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
+  banner: { paddingHorizontal: SIZES.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   content: { flex: 1 },
   overlay: {
     position: 'absolute',

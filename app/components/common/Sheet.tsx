@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnLaunchRequest } from '../../hooks/useOnLaunchRequest';
 import { SCRIM_COLOR } from '../../theme/palettes';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 import { SlideInView } from './SlideInView';
-import { SnackbarHost } from './SnackbarHost';
+import { SNACKBAR_CLEARANCE, SnackbarHost } from './SnackbarHost';
 
 const ENTRANCE_DISTANCE = 160;
 
-/** A bottom sheet, open for as long as it is mounted. */
+/**
+ * A bottom sheet, open for as long as it is mounted. Its window is not focusable until it is shown,
+ * so `autoFocus` opens the keyboard only for an input that mounts later.
+ */
 export function Sheet(props: SheetProps): ReactElement {
   const { title, onClose } = props;
   const insets = useSafeAreaInsets();
@@ -30,18 +32,16 @@ export function Sheet(props: SheetProps): ReactElement {
       {/* A modal is a separate window on Android, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.window}>
         <Pressable role="button" aria-label="Close sheet" onPress={onClose} style={styles.scrim} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.column, { paddingTop: insets.top + SPACING.lg }]}
-        >
-          <View style={styles.snackbar}>
-            <SnackbarHost />
+        <View style={[styles.column, { paddingTop: insets.top }]}>
+          <View style={styles.snackbarArea}>
+            <View style={styles.snackbar}>
+              <SnackbarHost />
+            </View>
           </View>
           <SlideInView distance={ENTRANCE_DISTANCE} style={styles.panel}>
             <SheetPanel {...props} />
           </SlideInView>
-        </KeyboardAvoidingView>
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -55,10 +55,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
     alignSelf: 'center',
-    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  // Its height ignores the snackbar, so a message never moves the rows of a full-height sheet.
+  snackbarArea: { flex: 1, minHeight: SNACKBAR_CLEARANCE, zIndex: 1, pointerEvents: 'box-none' },
   snackbar: {
+    // Unlike `flex-end`, an auto margin lets a tall message overflow downward, onto the panel.
+    marginTop: 'auto',
     paddingHorizontal: SIZES.gutter,
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',

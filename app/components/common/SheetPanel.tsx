@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { createThemedStyles } from '../../theme/theme';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -31,7 +32,7 @@ export function SheetPanel({
   onClose,
 }: SheetProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -46,7 +47,7 @@ export function SheetPanel({
     });
 
   return (
-    <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
+    <Animated.View style={[styles.panel, { paddingBottom }, dragStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />

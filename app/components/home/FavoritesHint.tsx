@@ -11,6 +11,7 @@ export function FavoritesHint({ onDismiss }: { onDismiss(): void }): ReactElemen
     <View style={styles.hint}>
       <Icon name="star-outline" size={SIZES.iconSmall} />
       <AppText
+        isOnWallpaper
         variant="small"
         maxFontSizeMultiplier={WIDGET_TEXT_PROPS.maxFontSizeMultiplier}
         style={styles.text}

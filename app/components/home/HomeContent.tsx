@@ -14,14 +14,15 @@ import { WaterReminderHint } from './WaterReminderHint';
 const MIN_REGULAR_HEIGHT = 700;
 
 /** Everything on Home between the wallpaper and the toolbar. It fills its parent and never scrolls. */
-export function HomeContent(): ReactElement {
+export function HomeContent({ bannerHeight = 0 }: { bannerHeight?: number }): ReactElement {
   const isToolbarVisible = useSettings((settings) => settings.isToolbarVisible);
   const accessibilityProps = useHomeAccessibilityActions();
   const [size, handleLayout] = useMeasuredSize();
   const isCompact = size !== null && size.height < MIN_REGULAR_HEIGHT;
+  const paddingBottom = bannerHeight + (isToolbarVisible ? SIZES.toolbar : 0) + SPACING.md;
 
   return (
-    <View onLayout={handleLayout} style={[styles.content, isToolbarVisible && styles.aboveToolbar]}>
+    <View onLayout={handleLayout} style={[styles.content, { paddingBottom }]}>
       <View style={[styles.header, !isCompact && styles.regularHeader]}>
         <View {...accessibilityProps} style={styles.clock}>
           <HomeClock isCompact={isCompact} />
@@ -37,8 +38,7 @@ export function HomeContent(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, paddingHorizontal: SIZES.gutter, paddingBottom: SPACING.md },
-  aboveToolbar: { paddingBottom: SPACING.md + SIZES.toolbar },
+  content: { flex: 1, paddingHorizontal: SIZES.gutter },
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: SPACING.sm },
   regularHeader: { paddingTop: SPACING.xl, marginBottom: SPACING.sm },
   clock: { flex: 1, paddingLeft: SPACING.sm },
