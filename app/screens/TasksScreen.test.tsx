@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createTestTask, createTestTasks } from '../../test/fixtures/tasks';
 import {
   confirmPicker,
@@ -68,6 +69,17 @@ describe('the add field', () => {
     await pressButton('Tasks');
 
     expect(screen.getByLabelText('New task')).toHaveDisplayValue('Buy sta');
+  });
+});
+
+describe('the keyboard', () => {
+  it.each(['scrollBeginDrag', 'longPress'])('closes on a %s event of a row', async (eventName) => {
+    await renderTasks([createTestTask()]);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await runAndSettle(() => fireEvent(queryTask('Buy stamps'), eventName));
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 });
 
@@ -145,6 +157,12 @@ describe('the editor', () => {
     await pressButton('Save');
 
     expect(queryTask('Buy envelopes, Tomorrow')).toBeOnTheScreen();
+  });
+
+  it('shows the date of the selected option', async () => {
+    await pressControl('radio', 'Tomorrow');
+
+    expect(screen.getByText('22 Jan 2027')).toBeOnTheScreen();
   });
 
   it('refuses an empty title', async () => {

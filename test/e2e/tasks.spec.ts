@@ -23,6 +23,29 @@ test('the bell panel is accessible', async ({ phone }) => {
   expect(await phone.listAccessibilityViolations()).toEqual([]);
 });
 
+test('the snackbar moves no row of a full-height bell panel', async ({ phone }) => {
+  await phone.openScenario('maxLimits');
+  await phone.tapButton(BELL_LABEL);
+  const toggleButton = phone.getButton(/^(Complete|Reopen) /).first();
+  await toggleButton.tap({ trial: true });
+  const initialBox = await phone.getHeading('Needs attention').boundingBox();
+
+  await toggleButton.tap();
+
+  await expect(phone.getButton('Undo')).toBeInViewport({ ratio: 1 });
+  expect(await phone.getHeading('Needs attention').boundingBox()).toEqual(initialBox);
+});
+
+test('the due date options fit one line at 360 dp', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.openScenario('sampleData');
+  await phone.tapButton(BELL_LABEL);
+
+  await phone.tapButton(/^Pay the electricity bill,/);
+
+  await expect(page.getByRole('radiogroup', { name: 'Due date' })).toHaveCSS('height', '40px');
+});
+
 test('a diagonal drag scrolls the list and deletes nothing', async ({ phone, page }) => {
   await phone.openScenario('maxLimits');
   await phone.tapButton('Tasks');

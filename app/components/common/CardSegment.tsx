@@ -20,7 +20,7 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 }
 
 const styles = StyleSheet.create({
-  segment: { paddingVertical: 0 },
+  segment: { paddingVertical: 0, overflow: 'hidden' },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: {
     borderBottomWidth: 0,

@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { TitleDetail } from './TitleDetail';
 
 /** A longer title, such as a habit's name, is set smaller and may take two lines. */
 const MAX_SINGLE_LINE_TITLE_LENGTH = 18;
@@ -35,11 +36,7 @@ export function Header({ title, isForm = false, detail, action }: HeaderProps): 
       >
         {title}
       </AppText>
-      {detail !== undefined && (
-        <AppText variant="small" colorRole="secondaryText">
-          {detail}
-        </AppText>
-      )}
+      <TitleDetail text={detail} />
       {action}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { TitleDetail } from './TitleDetail';
 
 interface SectionTitleProps {
   title: string;
@@ -18,11 +19,7 @@ export function SectionTitle({ title, detail, action, isInCard }: SectionTitlePr
       <AppText role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>
-      {detail !== undefined && (
-        <AppText variant="small" colorRole="secondaryText">
-          {detail}
-        </AppText>
-      )}
+      <TitleDetail text={detail} />
       {action}
     </View>
   );

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDueDate } from '../../domain/tasks/taskText';
 import { addDays, type DateKey } from '../../domain/time/calendar';
-import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
 import { SPACING } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
@@ -13,8 +11,8 @@ interface DueDatePickerProps {
   onChange(dueDate: DateKey | null): void;
 }
 
+/** The labels are constant so that they fit one line at 360 dp. The caller shows the date itself. */
 export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactElement {
-  const locale = useLocale();
   const today = useToday();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const presets = [
@@ -22,7 +20,7 @@ export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactE
     { label: 'Today', date: today },
     { label: 'Tomorrow', date: addDays(today, 1) },
   ];
-  const customDate = presets.some(({ date }) => date === dueDate) ? null : dueDate;
+  const isCustomDate = presets.every(({ date }) => date !== dueDate);
 
   function confirmDialog(date: DateKey): void {
     setIsDialogOpen(false);
@@ -39,12 +37,7 @@ export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactE
           onPress={() => onChange(date)}
         />
       ))}
-      <Chip
-        icon={customDate === null ? undefined : 'calendar-clear-outline'}
-        label={customDate === null ? 'Other' : formatDueDate(customDate, today, locale)}
-        isSelected={customDate !== null}
-        onPress={() => setIsDialogOpen(true)}
-      />
+      <Chip label="Other" isSelected={isCustomDate} onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <DateTimeDialog
           mode="date"

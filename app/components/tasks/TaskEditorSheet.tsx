@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Task } from '../../domain/tasks/task';
 import { useTaskEditor } from '../../hooks/tasks/useTaskEditor';
+import { useLocale } from '../../hooks/useLocale';
 import { SPACING } from '../../theme/tokens';
 import { ButtonRow } from '../common/ButtonRow';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -17,8 +18,11 @@ interface TaskEditorSheetProps {
 }
 
 export function TaskEditorSheet({ task, onClose }: TaskEditorSheetProps): ReactElement {
+  const { formatDate } = useLocale();
   const editor = useTaskEditor(task, onClose);
   const { draft, changeDraft, submitDraft } = editor;
+  const dueDateText =
+    draft.dueDate === null ? undefined : formatDate(draft.dueDate, 'monthDayYear');
 
   if (editor.isConfirmingDiscard) {
     return (
@@ -58,7 +62,7 @@ export function TaskEditorSheet({ task, onClose }: TaskEditorSheetProps): ReactE
         onChangeText={(title) => changeDraft({ title })}
         onSubmitEditing={submitDraft}
       />
-      <SectionTitle title="Due date" />
+      <SectionTitle title="Due date" detail={dueDateText} />
       <DueDatePicker dueDate={draft.dueDate} onChange={(dueDate) => changeDraft({ dueDate })} />
       <View style={styles.buttons}>
         <ButtonRow

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { Task } from '../../domain/tasks/task';
 import type { TaskGroups } from '../../domain/tasks/taskOrder';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -24,13 +24,13 @@ function isTask(item: ListItem | undefined): item is Task {
   return typeof item === 'object';
 }
 
-function listItems({ openTasks, doneTasks }: TaskGroups): ListItem[] {
+function buildListItems({ openTasks, doneTasks }: TaskGroups): ListItem[] {
   return doneTasks.length === 0 ? openTasks : [...openTasks, DONE_HEADER_ITEM, ...doneTasks];
 }
 
 export function TaskList({ groups, revealedTaskId, onEdit }: TaskListProps): ReactElement {
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const items = useMemo(() => listItems(groups), [groups]);
+  const items = useMemo(() => buildListItems(groups), [groups]);
   const { openTasks, doneTasks } = groups;
 
   const scrollToTask = useEffectEvent((taskId: string | null) => {
@@ -65,6 +65,7 @@ export function TaskList({ groups, revealedTaskId, onEdit }: TaskListProps): Rea
       // Anchoring would scroll after a task that moves to the other group.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

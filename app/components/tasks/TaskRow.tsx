@@ -10,9 +10,9 @@ import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
 import { getForegroundColor } from '../../theme/colorUtilities';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { RADII, SIZES, SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
+import { CardSegment } from '../common/CardSegment';
 import { CheckCircle } from '../common/CheckCircle';
-import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 import { DueDateLabel } from './DueDateLabel';
@@ -30,7 +30,6 @@ interface TaskRowProps {
   onEdit(taskId: string): void;
 }
 
-/** A virtualized list has no view around a group, so each row draws its part of the card. */
 export const TaskRow = memo(function TaskRow({
   task,
   isFirst,
@@ -53,54 +52,41 @@ export const TaskRow = memo(function TaskRow({
   }
 
   return (
-    <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={[styles.frame, isFirst && styles.first, isLast && styles.last]}
-      >
-        <Animated.View style={[styles.deleteBackground, swipe.backgroundStyle]}>
-          <Icon name="trash-outline" color={getForegroundColor(colors.error)} />
-        </Animated.View>
-        <Animated.View style={[styles.content, swipe.contentStyle]}>
-          {!isFirst && <Divider />}
-          <PressableScale
-            role="checkbox"
-            aria-checked={task.done}
-            aria-label={describeTask(task, today, locale)}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={handleAccessibilityAction}
-            onPress={() => toggleTask(task)}
-            onLongPress={() => onEdit(task.id)}
-            style={styles.checkbox}
-          >
-            <CheckCircle isChecked={task.done} />
-            <View style={styles.text}>
-              <TaskTitle task={task} />
-              {!task.done && task.dueDate !== null && (
-                <DueDateLabel dueDate={task.dueDate} today={today} />
-              )}
-            </View>
-          </PressableScale>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.swipeArea}>
+          <Animated.View style={[styles.deleteBackground, swipe.backgroundStyle]}>
+            <Icon name="trash-outline" color={getForegroundColor(colors.error)} />
+          </Animated.View>
+          <Animated.View style={[styles.content, swipe.contentStyle]}>
+            <PressableScale
+              role="checkbox"
+              aria-checked={task.done}
+              aria-label={describeTask(task, today, locale)}
+              accessibilityActions={ACCESSIBILITY_ACTIONS}
+              onAccessibilityAction={handleAccessibilityAction}
+              onPress={() => toggleTask(task)}
+              onLongPress={() => onEdit(task.id)}
+              style={styles.checkbox}
+            >
+              <CheckCircle isChecked={task.done} />
+              <View style={styles.text}>
+                <TaskTitle task={task} />
+                {!task.done && task.dueDate !== null && (
+                  <DueDateLabel dueDate={task.dueDate} today={today} />
+                )}
+              </View>
+            </PressableScale>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </CardSegment>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
-    overflow: 'hidden',
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
+  // Extends over the card's padding, so that a swipe reveals the background edge to edge.
+  swipeArea: { marginHorizontal: -SPACING.lg },
   deleteBackground: {
     position: 'absolute',
     inset: 0,
