@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, Pressable, useColorScheme } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -9,6 +10,8 @@ import type { AppServices } from '../services/AppServices';
 import { createTheme, createThemedStyles, ThemeContext } from '../theme/theme';
 import { getThemePalette } from '../theme/themeCatalog';
 import { RADII, SIZES, SPACING } from '../theme/tokens';
+
+const PRESSED_OPACITY = 0.6;
 
 interface RecoveryScreenProps {
   services: Pick<AppServices, 'installedApps' | 'lifecycle'>;
@@ -24,7 +27,11 @@ function RecoveryContent({ services }: RecoveryScreenProps): ReactElement {
           Tarn ran into a problem
         </AppText>
         <AppText colorRole="secondaryText">You can still open your apps.</AppText>
-        <Pressable role="button" onPress={() => services.lifecycle.reload()} style={styles.button}>
+        <Pressable
+          role="button"
+          onPress={() => services.lifecycle.reload()}
+          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        >
           <AppText isCentered variant="bodyStrong" colorRole="onPrimary">
             Restart Tarn
           </AppText>
@@ -34,7 +41,11 @@ function RecoveryContent({ services }: RecoveryScreenProps): ReactElement {
           data={apps}
           keyExtractor={getAppKey}
           renderItem={({ item: app }) => (
-            <Pressable role="button" onPress={() => launchApp(app)} style={styles.row}>
+            <Pressable
+              role="button"
+              onPress={() => launchApp(app)}
+              style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+            >
               <AppText variant="large">
                 {app.isWorkProfile ? `${app.label} (Work)` : app.label}
               </AppText>
@@ -55,6 +66,7 @@ export function RecoveryScreen({ services }: RecoveryScreenProps): ReactElement 
   const theme = useMemo(() => createTheme(palette), [palette]);
   return (
     <ThemeContext value={theme}>
+      <StatusBar style="auto" />
       <RecoveryContent services={services} />
     </ThemeContext>
   );
@@ -76,4 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   row: { minHeight: SIZES.button, justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY },
 }));
