@@ -36,6 +36,17 @@ function saveSnapshot({ clock, installedApps, keyValueStorage, permissions }: Fa
   void AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
 }
 
+function persistDevice(device: FakeDevice): void {
+  const { multiSet } = device.keyValueStorage;
+  device.keyValueStorage.multiSet = async (entries) => {
+    await multiSet(entries);
+    saveSnapshot(device);
+  };
+  // Permissions, apps and the clock change without a storage write.
+  addEventListener('pagehide', () => saveSnapshot(device));
+  saveSnapshot(device);
+}
+
 function followBrowserClock({ clock }: FakeDevice): void {
   let previousTickMs = Date.now();
   setInterval(() => {
@@ -60,7 +71,6 @@ export async function createPreviewDevice(): Promise<FakeDevice> {
   await connectBrowserPhotos(device, parameters.has('scenario'));
   addSampleUsage(device);
   followBrowserClock(device);
-  // A reload, a closed tab and a tab switch all hide the page first.
-  document.addEventListener('visibilitychange', () => saveSnapshot(device));
+  persistDevice(device);
   return device;
 }

@@ -8,7 +8,9 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p class="loading-message">Starting Tarn. The first build can take a minute or two.</p>
+    </div>
     <aside id="simulator"></aside>
   </body>
 </html>

@@ -21,6 +21,12 @@ body {
   overflow: clip;
 }
 
+.loading-message {
+  margin: auto;
+  padding: 24px;
+  text-align: center;
+}
+
 /* Android draws no focus outline around a text field. */
 body > div :is(input, textarea) {
   outline: none;
