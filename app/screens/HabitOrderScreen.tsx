@@ -8,15 +8,18 @@ import { SNACKBAR_CLEARANCE } from '../components/common/SnackbarHost';
 import { HABIT_ORDER_ROW_HEIGHT, HabitOrderRow } from '../components/habits/HabitOrderRow';
 import { MoveHabitSheet } from '../components/habits/MoveHabitSheet';
 import type { Habit } from '../domain/habits/habit';
+import { useDragAutoScroll } from '../hooks/habits/useDragAutoScroll';
 import { useHabitOrder } from '../hooks/habits/useHabitOrder';
 
 export function HabitOrderScreen(): ReactElement {
-  const { habits, displayedHabits, previewMove, moveHabit } = useHabitOrder();
+  const { scrollViewRef, scrollViewProps, scrollOffset, scrollRowIntoView } =
+    useDragAutoScroll(HABIT_ORDER_ROW_HEIGHT);
+  const { habits, displayedHabits, previewMove, moveHabit } = useHabitOrder(scrollRowIntoView);
   const [selectedHabit, setSelectedHabit] = useState<Habit | null>(null);
 
   return (
     <Screen header={<Header title="Reorder habits" />}>
-      <ScreenScrollView>
+      <ScreenScrollView {...scrollViewProps} ref={scrollViewRef}>
         <AppText variant="small" colorRole="secondaryText">
           Drag a habit by its handle, or tap it to choose a position. Home follows this order.
         </AppText>
@@ -29,6 +32,7 @@ export function HabitOrderScreen(): ReactElement {
               index={index}
               displayedIndex={displayedHabits.findIndex(({ id }) => id === habit.id)}
               rowCount={habits.length}
+              scrollOffset={scrollOffset}
               onPress={setSelectedHabit}
               onDragOver={previewMove}
               onMove={moveHabit}

@@ -50,6 +50,20 @@ test('a habit is reordered by dragging its handle', async ({ phone }) => {
   await expect(phone.getText('Moved Water to position 3')).toBeVisible();
 });
 
+test('the list scrolls while a habit is dragged at its bottom edge', async ({ phone, page }) => {
+  await phone.openScenario('maxLimits');
+  await phone.tapButton('Habits');
+  await phone.tapButton('Reorder habits');
+  const { x, y, width, height } = await phone.getButton('Move Water, 1 of 100').boundingBox();
+  const handleX = x + width + 28;
+  await page.mouse.move(handleX, y + height / 2);
+  await page.mouse.down();
+
+  await page.mouse.move(handleX, page.viewportSize().height - 10, { steps: 60 });
+
+  await expect(phone.getButton(/^Move Habit 20, 19 of 100/)).toBeAttached();
+});
+
 test('the logging screens have no accessibility violations', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   expect(await phone.listAccessibilityViolations()).toEqual([]);

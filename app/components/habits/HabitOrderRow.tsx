@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 import type { Habit } from '../../domain/habits/habit';
 import type { MoveHabit } from '../../hooks/habits/useHabitOrder';
 import { useRowDrag } from '../../hooks/habits/useRowDrag';
@@ -25,6 +25,7 @@ interface HabitOrderRowProps {
   index: number;
   displayedIndex: number;
   rowCount: number;
+  scrollOffset: SharedValue<number>;
   onPress(habit: Habit): void;
   onDragOver: MoveHabit;
   onMove: MoveHabit;

@@ -15,7 +15,8 @@ interface HabitOrder {
   moveHabit: MoveHabit;
 }
 
-export function useHabitOrder(): HabitOrder {
+/** `onPreview` must be stable, so that a drag re-renders only the rows that it moves. */
+export function useHabitOrder(onPreview: (toIndex: number) => void): HabitOrder {
   const { services, stores } = useRuntime();
   const { formatNumber } = useLocale();
   const habits = useStore(stores.habits, (state) => state.data);
@@ -25,8 +26,9 @@ export function useHabitOrder(): HabitOrder {
     (habit, toIndex) => {
       services.haptics.playLight();
       setPreviewHabits(moveHabitToIndex(stores.habits.getState().data, habit.id, toIndex));
+      onPreview(toIndex);
     },
-    [services, stores],
+    [services, stores, onPreview],
   );
 
   const moveHabit = useCallback<MoveHabit>(

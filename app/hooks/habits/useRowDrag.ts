@@ -2,7 +2,10 @@ import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   type AnimatedStyle,
+  type SharedValue,
+  useAnimatedReaction,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -20,6 +23,7 @@ interface RowDragOptions {
   displayedIndex: number;
   rowCount: number;
   rowHeight: number;
+  scrollOffset: SharedValue<number>;
   onDragOver(toIndex: number): void;
   onDrop(toIndex: number): void;
 }
@@ -31,24 +35,39 @@ interface RowDrag {
 
 /** Positions a row at `displayedIndex`, or under the pointer while it is dragged. */
 export function useRowDrag(options: RowDragOptions): RowDrag {
-  const { index, displayedIndex, rowCount, rowHeight, onDragOver, onDrop } = options;
-  const draggedY = useSharedValue<number | null>(null);
+  const { index, displayedIndex, rowCount, rowHeight, scrollOffset, onDragOver, onDrop } = options;
+  // Both are relative to the viewport, so the row stays under the pointer while the list scrolls.
+  const startViewportY = useSharedValue(0);
+  const viewportY = useSharedValue<number | null>(null);
   const targetIndex = useSharedValue(index);
+  const maxY = (rowCount - 1) * rowHeight;
+  const draggedY = useDerivedValue(() => {
+    const y = viewportY.get();
+    return y === null ? null : Math.max(0, Math.min(maxY, y + scrollOffset.get()));
+  });
 
-  const dragGesture = Gesture.Pan()
-    .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => targetIndex.set(index))
-    .onUpdate(({ translationY }) => {
-      const y = Math.max(0, Math.min((rowCount - 1) * rowHeight, index * rowHeight + translationY));
-      const toIndex = Math.round(y / rowHeight);
-      draggedY.set(y);
-      if (toIndex !== targetIndex.get()) {
+  useAnimatedReaction(
+    () => {
+      const y = draggedY.get();
+      return y === null ? null : Math.round(y / rowHeight);
+    },
+    (toIndex) => {
+      if (toIndex !== null && toIndex !== targetIndex.get()) {
         targetIndex.set(toIndex);
         scheduleOnRN(onDragOver, toIndex);
       }
+    },
+  );
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      targetIndex.set(index);
+      startViewportY.set(index * rowHeight - scrollOffset.get());
     })
+    .onUpdate(({ translationY }) => viewportY.set(startViewportY.get() + translationY))
     .onEnd((_event, didComplete) => {
-      draggedY.set(null);
+      viewportY.set(null);
       scheduleOnRN(onDrop, didComplete ? targetIndex.get() : index);
     });
 
