@@ -36,6 +36,8 @@ describe('validateDrinkVolume', () => {
     ['1,000', 'ml', 1000],
     ['16.9', 'flOz', 500],
     ['16,9', 'flOz', 500],
+    ['३३०', 'ml', 330],
+    ['١٦٫٩', 'flOz', 500],
   ])('reads "%s" %s as %i ml', (text, unit, volumeMl) => {
     expect(validateDrinkVolume(text, unit, formatNumber)).toEqual({ isValid: true, volumeMl });
   });

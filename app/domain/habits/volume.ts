@@ -1,4 +1,5 @@
 import type { DeviceLocale } from '../common/deviceLocale';
+import { normalizeDigits } from '../common/digits';
 import { createIntegerSchema, type IntegerRange } from '../common/integerRange';
 import type { VolumeUnit } from '../settings/settings';
 
@@ -91,7 +92,7 @@ export function toVolumeText(volumeMl: number, unit: VolumeUnit): string {
 
 /** Returns the whole ml typed in `text` with a decimal point or comma, or NaN. */
 export function parseVolumeText(text: string, unit: VolumeUnit): number {
-  const trimmedText = text.trim();
+  const trimmedText = normalizeDigits(text).trim();
   if (unit === 'ml' && GROUPED_THOUSANDS_PATTERN.test(trimmedText)) {
     return Number(trimmedText.replace(/[.,]/, ''));
   }
