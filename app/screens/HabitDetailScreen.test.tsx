@@ -22,8 +22,8 @@ async function renderDetail(habit, entries = {}, deviceOptions = {}) {
 
 describe('today’s progress', () => {
   it.each([
-    ['Add one to Read', '3 / 5'],
-    ['Remove one from Read', '1 / 5'],
+    ['Add a page to Read', '3 / 5'],
+    ['Remove a page from Read', '1 / 5'],
     ['Complete today', '5 / 5'],
   ])('after "%s" shows %s', async (buttonName, expectedText) => {
     await renderDetail(createTestHabit({ dailyTarget: 5 }), { '2027-01-21': 2 });
@@ -86,6 +86,24 @@ describe('history', () => {
     await pressButton('Yesterday, 7 pages');
 
     expect(screen.getByText(/^Yesterday · /)).toBeOnTheScreen();
+  });
+
+  it('pages the year grid back to an earlier year', async () => {
+    await renderDetail(
+      createTestHabit({ startDate: '2025-12-01' }),
+      repeatAmount(1, '2025-12-01', 40),
+    );
+    await pressButton('Previous year');
+
+    await pressButton('Previous year');
+
+    expect(screen.getByLabelText('2025, 31 days on target')).toBeOnTheScreen();
+  });
+
+  it('offers no earlier year for less than a year of history', async () => {
+    await renderDetail(createTestHabit(), { '2027-01-20': 1 });
+
+    expect(screen.queryByRole('button', { name: 'Previous year' })).toBeNull();
   });
 
   it.each([/22 January/, 'Next month'])('disables the future control %s', async (name) => {

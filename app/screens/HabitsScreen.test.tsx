@@ -56,7 +56,7 @@ describe('earlier days', () => {
     expect(
       screen.getByRole('button', { name: 'Read, 8 / 8 pages, 6-day streak' }),
     ).toBeOnTheScreen();
-    expect(screen.getByText('Added 1 page to Read · Yesterday')).toBeOnTheScreen();
+    expect(screen.getByText('Added a page to Read · Yesterday')).toBeOnTheScreen();
   });
 
   it('selects 28 March as yesterday at 00:30 after the Berlin DST change', async () => {
@@ -67,8 +67,18 @@ describe('earlier days', () => {
 
     await pressControl('radio', /^Yesterday/);
 
-    expect(screen.getByText('28 Mar 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Sun, 28 Mar')).toBeOnTheScreen();
     expect(screen.getByText('3 / 8 pages')).toBeOnTheScreen();
+  });
+
+  it('names the year of a date in an earlier year', async () => {
+    const device = createHabitDevice();
+    device.clock.advanceTo(toEpochMs('2028-01-01', '09:00'));
+    await openHabitsScreen(device);
+
+    await pressControl('radio', /^Yesterday/);
+
+    expect(screen.getByText('Fri, 31 Dec 2027')).toBeOnTheScreen();
   });
 
   it('returns to today', async () => {
@@ -121,7 +131,7 @@ describe('midnight', () => {
 
     await runAndSettle(() => device.clock.advanceTo(toEpochMs('2027-01-22', '00:01')));
 
-    expect(screen.getByText('20 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Wed, 20 Jan')).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { UNAVAILABLE_DAY_TEXT } from '../../domain/habits/habitDayText';
 import { getOverallProgress } from '../../domain/habits/habitsOverview';
 import { type DateKey, getDayOfMonth } from '../../domain/time/calendar';
 import { useFullDateLabel } from '../../hooks/habits/useFullDateLabel';
+import { useIsDayUnavailable } from '../../hooks/habits/useLogFailure';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
 import { useRuntime } from '../../runtime/runtimeContext';
@@ -37,6 +39,7 @@ export const DateSelectorCell = memo(function DateSelectorCell({
   const { stores } = useRuntime();
   const today = useToday();
   const dateLabel = useFullDateLabel(date);
+  const isUnavailable = useIsDayUnavailable(date);
   const habits = useStore(stores.habits, (state) => state.data);
   const progress = useStore(stores.habitLogs, (state) =>
     getOverallProgress(habits, state.logsByMonth, date, today),
@@ -46,7 +49,7 @@ export const DateSelectorCell = memo(function DateSelectorCell({
   return (
     <PressableScale
       role="radio"
-      aria-label={`${dateLabel}, ${progressLabel}`}
+      aria-label={`${dateLabel}, ${isUnavailable ? UNAVAILABLE_DAY_TEXT : progressLabel}`}
       aria-checked={isSelected}
       onPress={() => onSelect(date)}
       style={[styles.cell, { width }, isSelected && styles.selectedCell]}

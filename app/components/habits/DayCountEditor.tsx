@@ -23,8 +23,13 @@ interface DayCountEditorProps {
 export function DayCountEditor({ habit, color, sheet }: DayCountEditorProps): ReactElement {
   const styles = useStyles();
   const { formatNumber, volumeUnit } = useLocale();
-  const { day } = sheet;
-  const isEmpty = sheet.hasTypedCount ? sheet.countText === '0' : day.amount === 0;
+  const { day, draftAmount } = sheet;
+  const loggedVolumeText = formatVolume(day.amount, volumeUnit, formatNumber);
+  // A typed count replaces part of a glass too, so both volumes show before it is saved.
+  const volumeText =
+    draftAmount === day.amount
+      ? `${loggedVolumeText} logged`
+      : `${formatVolume(draftAmount, volumeUnit, formatNumber)}, was ${loggedVolumeText}`;
 
   return (
     <View style={styles.editor}>
@@ -34,7 +39,7 @@ export function DayCountEditor({ habit, color, sheet }: DayCountEditorProps): Re
           accessibilityLabel={`Decrease ${habit.name}`}
           variant="outlined"
           size={BUTTON_SIZE}
-          isDisabled={isEmpty}
+          isDisabled={draftAmount === 0}
           onPress={() => void sheet.applyChange({ type: 'addUnits', unitCount: -1 })}
         />
         <AppTextInput
@@ -59,7 +64,7 @@ export function DayCountEditor({ habit, color, sheet }: DayCountEditorProps): Re
       </View>
       <AppText isCentered colorRole="secondaryText">
         {`of ${formatUnitCount(day.target, habit.unit, formatNumber)}`}
-        {habit.builtIn && ` · ${formatVolume(day.amount, volumeUnit, formatNumber)} logged`}
+        {habit.builtIn && ` · ${volumeText}`}
         {day.isSkipped && ' · Skipped'}
       </AppText>
       <FieldError message={sheet.countError} />

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeHabitDay } from '../../domain/habits/habitDayText';
+import { describeHabitDay, UNAVAILABLE_DAY_TEXT } from '../../domain/habits/habitDayText';
 import type { HabitRow } from '../../domain/habits/habitsOverview';
 import type { OpenDaySheet } from '../../hooks/habits/useDaySheetTarget';
+import { useHasHistoryFailed, useIsDayUnavailable } from '../../hooks/habits/useLogFailure';
 import { useLocale } from '../../hooks/useLocale';
 import { getHabitColor } from '../../theme/habitColors';
 import { useTheme } from '../../theme/theme';
@@ -29,7 +30,9 @@ export const HabitCard = memo(function HabitCard({
 }: HabitCardProps): ReactElement {
   const locale = useLocale();
   const color = getHabitColor(habit.colorId, useTheme());
-  const dayText = describeHabitDay(habit, day, locale);
+  const isUnavailable = useIsDayUnavailable(day.date);
+  const hasStreak = !useHasHistoryFailed() && currentStreak > 0;
+  const dayText = isUnavailable ? UNAVAILABLE_DAY_TEXT : describeHabitDay(habit, day, locale);
   const streakText = locale.formatNumber(currentStreak);
 
   return (
@@ -37,7 +40,7 @@ export const HabitCard = memo(function HabitCard({
       <HabitPressable
         habit={habit}
         date={day.date}
-        description={currentStreak > 0 ? `${dayText}, ${streakText}-day streak` : dayText}
+        description={hasStreak ? `${dayText}, ${streakText}-day streak` : dayText}
         onOpenSheet={onOpenSheet}
         style={styles.body}
       >
@@ -47,7 +50,7 @@ export const HabitCard = memo(function HabitCard({
             <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {habit.name}
             </AppText>
-            {currentStreak > 0 && (
+            {hasStreak && (
               <>
                 <Icon name="flame" size={STREAK_ICON_SIZE} colorRole="accent" />
                 <AppText variant="small" colorRole="secondaryText">
@@ -56,7 +59,13 @@ export const HabitCard = memo(function HabitCard({
               </>
             )}
           </View>
-          <AppText variant="small" colorRole="secondaryText" numberOfLines={1} style={styles.count}>
+          <AppText
+            adjustsFontSizeToFit
+            variant="small"
+            colorRole="secondaryText"
+            numberOfLines={1}
+            style={styles.count}
+          >
             {dayText}
           </AppText>
           {/* The key keeps a recycled cell from animating between two habits' values. */}

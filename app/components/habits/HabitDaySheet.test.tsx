@@ -88,6 +88,15 @@ describe('a typed count', () => {
     expect(screen.getByText('42 / 8 pages')).toBeOnTheScreen();
   });
 
+  it('of glasses shows the volume that it would replace', async () => {
+    await renderApp(createHabitDevice({ [WATER.id]: { '2027-01-21': 830 } }));
+    await longPressControl('button', /^Water, /);
+
+    await enterText('Count', '5');
+
+    expect(screen.getByText('of 8 glasses · 1.25 L, was 830 ml')).toBeOnTheScreen();
+  });
+
   it('is the base of the next step', async () => {
     await openReadSheet();
     await enterText('Count', '42');

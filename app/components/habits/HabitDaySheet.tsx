@@ -54,7 +54,7 @@ export function HabitDaySheet({ habit, date, onClose }: HabitDaySheetProps): Rea
     >
       <View style={styles.progress}>
         <DayCountEditor habit={habit} color={color} sheet={sheet} />
-        <ProgressBar value={day.amount / day.amountPerUnit} max={day.target} color={color} />
+        <ProgressBar value={sheet.draftAmount / day.amountPerUnit} max={day.target} color={color} />
       </View>
       <ButtonRow
         secondary={{ label: day.isSkipped ? 'Unskip day' : 'Skip day', onPress: toggleSkipped }}

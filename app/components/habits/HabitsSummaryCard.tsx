@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectPlural } from '../../domain/common/text';
 import type { HabitsSummary } from '../../domain/habits/habitsOverview';
+import { useHasHistoryFailed } from '../../hooks/habits/useLogFailure';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -9,36 +10,45 @@ import { Card } from '../common/Card';
 
 /** `PastDayBanner` has the same height, so that selecting a day moves no row. */
 export const SUMMARY_HEIGHT = 64;
-const MAX_FONT_SCALE = 1.2;
+/** Keeps two texts within `SUMMARY_HEIGHT`. */
+export const SUMMARY_TEXT_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.2,
+  adjustsFontSizeToFit: true,
+};
 
 function SummaryCell({ title, caption }: { title: string; caption: string }): ReactElement {
-  const textProps = { isCentered: true, numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
     <View accessible style={styles.cell}>
-      <AppText {...textProps} adjustsFontSizeToFit variant="section">
+      <AppText {...SUMMARY_TEXT_PROPS} isCentered variant="section">
         {title}
       </AppText>
-      <AppText {...textProps} variant="captionStrong" colorRole="secondaryText">
+      <AppText {...SUMMARY_TEXT_PROPS} isCentered variant="captionStrong" colorRole="secondaryText">
         {caption}
       </AppText>
     </View>
   );
 }
 
-export function HabitsSummaryCard({ summary }: { summary: HabitsSummary }): ReactElement {
+function SummaryCells({ summary }: { summary: HabitsSummary }): ReactElement {
   const { formatNumber, formatPercent } = useLocale();
+  const hasHistoryFailed = useHasHistoryFailed();
   const { doneCount, dueCount, last7DayRate, topStreak } = summary;
   const hasRecentProgress = topStreak > 0 || (last7DayRate ?? 0) > 0;
 
-  if (!hasRecentProgress) {
+  if (hasHistoryFailed) {
     return (
-      <Card variant="surface" style={styles.card}>
-        <SummaryCell title="A fresh start" caption="Reach a target today to begin a streak." />
-      </Card>
+      <SummaryCell
+        title="Your history didn’t load"
+        caption="Tap Retry above to see your streaks."
+      />
     );
   }
+  if (!hasRecentProgress) {
+    return <SummaryCell title="A fresh start" caption="Reach a target today to begin a streak." />;
+  }
   return (
-    <Card variant="surface" style={styles.card}>
+    <>
       {dueCount === 0 ? (
         <SummaryCell title="Rest" caption="nothing due" />
       ) : (
@@ -54,6 +64,14 @@ export function HabitsSummaryCard({ summary }: { summary: HabitsSummary }): Reac
         title={`${formatNumber(topStreak)} ${selectPlural(topStreak, 'day')}`}
         caption="top streak"
       />
+    </>
+  );
+}
+
+export function HabitsSummaryCard({ summary }: { summary: HabitsSummary }): ReactElement {
+  return (
+    <Card variant="surface" style={styles.card}>
+      <SummaryCells summary={summary} />
     </Card>
   );
 }

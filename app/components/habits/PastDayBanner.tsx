@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { HabitsSummary } from '../../domain/habits/habitsOverview';
 import { type DateKey, toDayIndex } from '../../domain/time/calendar';
+import { getYear } from '../../domain/time/year';
+import { useIsDayUnavailable } from '../../hooks/habits/useLogFailure';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
 import { getTintColor } from '../../theme/colorUtilities';
@@ -10,7 +12,7 @@ import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { SUMMARY_HEIGHT } from './HabitsSummaryCard';
+import { SUMMARY_HEIGHT, SUMMARY_TEXT_PROPS } from './HabitsSummaryCard';
 
 interface PastDayBannerProps {
   date: DateKey;
@@ -22,18 +24,24 @@ interface PastDayBannerProps {
 export function PastDayBanner({ date, summary, onShowToday }: PastDayBannerProps): ReactElement {
   const styles = useStyles();
   const { formatDate, formatNumber } = useLocale();
-  const dayCount = toDayIndex(useToday()) - toDayIndex(date);
+  const today = useToday();
+  const hasProgress = !useIsDayUnavailable(date) && summary.dueCount > 0;
+  const dateText = formatDate(
+    date,
+    getYear(date) === getYear(today) ? 'monthDayShort' : 'monthDayYear',
+  );
+  const dayCount = toDayIndex(today) - toDayIndex(date);
   const ageText = dayCount === 1 ? 'Yesterday' : `${formatNumber(dayCount)} days ago`;
   const progressText = `${formatNumber(summary.doneCount)} of ${formatNumber(summary.dueCount)} done`;
 
   return (
     <Card style={styles.banner}>
       <View accessible aria-live="polite" style={styles.text}>
-        <AppText variant="section" numberOfLines={1}>
-          {formatDate(date, 'monthDayYear')}
+        <AppText {...SUMMARY_TEXT_PROPS} variant="section">
+          {`${formatDate(date, 'weekdayShort')}, ${dateText}`}
         </AppText>
-        <AppText variant="captionStrong" numberOfLines={1}>
-          {summary.dueCount > 0 ? `${ageText} · ${progressText}` : ageText}
+        <AppText {...SUMMARY_TEXT_PROPS} variant="captionStrong">
+          {hasProgress ? `${ageText} · ${progressText}` : ageText}
         </AppText>
       </View>
       <Button

@@ -6,7 +6,12 @@ import {
   READ,
   WATER,
 } from '../../../test/support/habitScreens';
-import { pressButton, renderApp, runAndSettle } from '../../../test/support/renderApp';
+import {
+  longPressControl,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../../../test/support/renderApp';
 
 const LOG_KEY = 'habitLogs/2027-01';
 
@@ -30,6 +35,48 @@ describe('a failed read', () => {
     expect(
       screen.getByText('Tarn couldn’t read your habits, so nothing was changed.'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows no count on Home', async () => {
+    await renderWithReadFailure(LOG_KEY);
+
+    expect(screen.getByRole('button', { name: 'Read, Not loaded' })).toBeOnTheScreen();
+  });
+
+  it('shows no count or summary on the Habits screen', async () => {
+    await renderWithReadFailure(LOG_KEY);
+
+    await pressButton('Habits');
+
+    expect(screen.getByRole('button', { name: 'Read, Not loaded' })).toBeOnTheScreen();
+    expect(screen.getByText('Your history didn’t load')).toBeOnTheScreen();
+  });
+
+  it('shows no count or history on the detail screen', async () => {
+    await renderWithReadFailure(LOG_KEY);
+
+    await pressButton('Read, Not loaded');
+
+    expect(screen.queryByText('0 / 8')).toBeNull();
+    expect(screen.getByText('Your history didn’t load')).toBeOnTheScreen();
+  });
+
+  it('keeps the day sheet closed', async () => {
+    await renderWithReadFailure(LOG_KEY);
+
+    await longPressControl('button', 'Read, Not loaded');
+
+    expect(screen.queryByLabelText('Count')).toBeNull();
+  });
+
+  it('of an earlier month keeps the count of today and hides the streak', async () => {
+    const device = createHabitDevice({ [READ.id]: { '2026-12-31': 8, '2027-01-21': 8 } });
+    device.keyValueStorage.failNextRead('habitLogs/2026-12');
+    await renderApp(device);
+
+    await pressButton('Habits');
+
+    expect(screen.getByRole('button', { name: 'Read, 8 / 8 pages' })).toBeOnTheScreen();
   });
 
   it('leaves the history whole after a refused log and a restart', async () => {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDayProgress } from '../../domain/habits/habitDay';
-import { describeHabitDay } from '../../domain/habits/habitDayText';
+import { describeHabitDay, UNAVAILABLE_DAY_TEXT } from '../../domain/habits/habitDayText';
 import { useHabitDay } from '../../hooks/habits/useHabitDay';
+import { useIsDayUnavailable } from '../../hooks/habits/useLogFailure';
 import { useLogUnit } from '../../hooks/habits/useLogUnit';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
@@ -27,12 +28,15 @@ export function HabitsWidgetRing({ habit, onOpenSheet }: HabitsWidgetItemProps):
   const locale = useLocale();
   const day = useHabitDay(habit, useToday());
   const { celebrationProgress, logUnit } = useLogUnit(habit, day.date);
+  const isUnavailable = useIsDayUnavailable(day.date);
   const isDone = day.status === 'done';
 
   return (
     <PressableScale
       aria-label={`Log ${habit.name}`}
-      accessibilityHint={describeHabitDay(habit, day, locale)}
+      accessibilityHint={
+        isUnavailable ? UNAVAILABLE_DAY_TEXT : describeHabitDay(habit, day, locale)
+      }
       {...getEditDayProps(() => onOpenSheet(habit.id, day.date))}
       pressedScale={PRESSED_SCALE}
       onPress={() => void logUnit()}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Habit } from '../../domain/habits/habit';
-import { formatDayCount } from '../../domain/habits/habitDayText';
+import { formatDayCount, UNAVAILABLE_DAY_TEXT } from '../../domain/habits/habitDayText';
 import type { OpenDaySheet } from '../../hooks/habits/useDaySheetTarget';
 import { useHabitDay } from '../../hooks/habits/useHabitDay';
+import { useIsDayUnavailable } from '../../hooks/habits/useLogFailure';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
 import { useTheme } from '../../theme/theme';
@@ -24,13 +25,14 @@ export function HabitsWidgetRow({ habit, onOpenSheet }: HabitsWidgetItemProps): 
   const { formatNumber } = useLocale();
   const day = useHabitDay(habit, useToday());
   const countText = day.status === 'skipped' ? 'Skipped' : formatDayCount(habit, day, formatNumber);
+  const dayText = useIsDayUnavailable(day.date) ? UNAVAILABLE_DAY_TEXT : countText;
 
   return (
     <View style={styles.row}>
       <HabitPressable
         habit={habit}
         date={day.date}
-        description={countText}
+        description={dayText}
         onOpenSheet={onOpenSheet}
         style={styles.body}
       >
@@ -44,7 +46,7 @@ export function HabitsWidgetRow({ habit, onOpenSheet }: HabitsWidgetItemProps): 
             colorRole="secondaryText"
             style={styles.count}
           >
-            {countText}
+            {dayText}
           </AppText>
         </View>
         <ProgressBar value={day.amount / day.amountPerUnit} max={day.target} color={accent} />

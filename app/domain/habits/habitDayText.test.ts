@@ -34,7 +34,7 @@ describe('describeDayChange', () => {
   it.each([
     ['Added a glass', WATER, { type: 'addUnits', unitCount: 1 }],
     ['Added 330 ml', WATER, { type: 'addAmount', amount: 330 }],
-    ['Added 1 page to Read', READ, { type: 'addUnits', unitCount: 1 }],
+    ['Added a page to Read', READ, { type: 'addUnits', unitCount: 1 }],
     ['Removed 2 pages from Read', READ, { type: 'addUnits', unitCount: -2 }],
     ['Set to 12 pages', READ, { type: 'setCount', count: 12 }],
     ['Completed Read', READ, { type: 'complete' }],

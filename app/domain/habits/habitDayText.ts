@@ -3,8 +3,11 @@ import type { VolumeUnit } from '../settings/settings';
 import type { DayChange } from './dayChange';
 import type { Habit } from './habit';
 import type { DayStatus, HabitDay } from './habitDay';
-import { formatUnitCount, getUnitLabel } from './habitUnits';
+import { formatSingleUnit, formatUnitCount } from './habitUnits';
 import { type FormatNumber, formatVolume } from './volume';
+
+/** Stands in for a count that could not be read. */
+export const UNAVAILABLE_DAY_TEXT = 'Not loaded';
 
 const NOTES_BY_STATUS: Partial<Record<DayStatus, string>> = {
   skipped: 'Skipped',
@@ -43,8 +46,10 @@ function getChangeVerb(delta: number): string {
 /** Names every habit but water: several can share a unit, and Home's ring buttons show no name. */
 function describeUnitChange(habit: Habit, delta: number, formatNumber: FormatNumber): string {
   const unitCount = Math.abs(delta);
-  const isOneGlass = unitCount === 1 && getUnitLabel(unitCount, habit.unit) === 'glass';
-  const unitText = isOneGlass ? 'a glass' : formatUnitCount(unitCount, habit.unit, formatNumber);
+  const unitText =
+    unitCount === 1
+      ? formatSingleUnit(habit.unit)
+      : formatUnitCount(unitCount, habit.unit, formatNumber);
   const text = `${getChangeVerb(delta)} ${unitText}`;
   const preposition = delta < 0 ? 'from' : 'to';
   return habit.builtIn ? text : `${text} ${preposition} ${habit.name}`;

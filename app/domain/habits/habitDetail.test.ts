@@ -1,5 +1,5 @@
 import { createTestHabit, createTestLogs, repeatAmount } from '../../../test/fixtures/habits';
-import { getHabitDetail, getMonthWeeks } from './habitDetail';
+import { getCalendarYear, getHabitDetail, getMonthWeeks, listEarlierYears } from './habitDetail';
 
 function createInput(habitOptions, entries, firstWeekday = 1) {
   const habit = createTestHabit(habitOptions);
@@ -43,15 +43,33 @@ describe('getHabitDetail', () => {
     expect(detail).toMatchObject({
       currentStreak: 1826,
       bestStreak: 1826,
-      yearTotals: { doneDayCount: 365 },
+      pastYear: { doneDayCount: 365 },
     });
+  });
+});
+
+describe('getCalendarYear', () => {
+  it('counts every day of a leap year, and no day beside it', () => {
+    const input = createInput({ startDate: '2023-12-01' }, repeatAmount(1, '2023-12-01', 500));
+
+    expect(getCalendarYear(input, 2024).doneDayCount).toBe(366);
+  });
+});
+
+describe('listEarlierYears', () => {
+  it.each([
+    ['2026-01-22', []],
+    ['2026-01-21', [2026]],
+    ['2024-12-31', [2026, 2025, 2024]],
+  ])('gives a habit started on %s the years %j', (startDate, expectedYears) => {
+    expect(listEarlierYears(createTestHabit({ startDate }), '2027-01-21')).toEqual(expectedYears);
   });
 });
 
 describe('weeks', () => {
   it.each([
     ['calendar', (input) => getMonthWeeks(input, '2027-01')],
-    ['year grid', (input) => getHabitDetail(input).yearWeeks],
+    ['year grid', (input) => getHabitDetail(input).pastYear.weeks],
   ])('puts Sunday 01-10 in the week of Monday 01-04 in the %s', (_, getWeeks) => {
     const weeks = getWeeks(createInput({}, { '2027-01-10': 1 }));
 

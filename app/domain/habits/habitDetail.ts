@@ -8,6 +8,7 @@ import {
   toDayIndex,
   type Weekday,
 } from '../time/calendar';
+import { getYear } from '../time/year';
 import type { Habit } from './habit';
 import { getHabitDay, type HabitDay, listHabitDays } from './habitDay';
 import type { LogsByMonth } from './habitLog';
@@ -25,6 +26,12 @@ const YEAR_DAY_COUNT = 365;
 
 /** Seven cells from the locale's first weekday. A cell outside the range is null. */
 export type HabitWeek = (HabitDay | null)[];
+
+export interface HabitYear {
+  /** Oldest first. */
+  weeks: HabitWeek[];
+  doneDayCount: number;
+}
 
 interface HabitDetailInput {
   habit: Habit;
@@ -48,9 +55,8 @@ export interface HabitDetail {
   /** The seven days that end today, oldest first. */
   last7Days: HabitDay[];
   last7DayTotals: DayTotals;
-  /** The 365 days that end today, oldest week first. */
-  yearWeeks: HabitWeek[];
-  yearTotals: DayTotals;
+  /** The 365 days that end today. */
+  pastYear: HabitYear;
 }
 
 /** `days` must be consecutive from `firstDate`. */
@@ -74,8 +80,30 @@ export function getMonthWeeks(input: HabitDetailInput, month: MonthKey): HabitWe
   return groupIntoWeeks(days, firstDate, firstWeekday);
 }
 
+function buildHabitYear(input: HabitDetailInput, days: HabitDay[], firstDate: DateKey): HabitYear {
+  return {
+    weeks: groupIntoWeeks(days, firstDate, input.firstWeekday),
+    doneDayCount: getDayTotals(days, input.today).doneDayCount,
+  };
+}
+
+export function getCalendarYear(input: HabitDetailInput, year: number): HabitYear {
+  const range = { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
+  const days = listHabitDays(input.habit, input.logsByMonth, range, input.today);
+  return buildHabitYear(input, days, range.firstDate);
+}
+
+/** Returns the habit's calendar years before this one, latest first; none if `pastYear` covers them. */
+export function listEarlierYears(habit: Habit, today: DateKey): number[] {
+  if (habit.startDate >= getTrailingRange(today, YEAR_DAY_COUNT).firstDate) {
+    return [];
+  }
+  const yearCount = getYear(today) - getYear(habit.startDate);
+  return Array.from({ length: yearCount }, (_, index) => getYear(today) - 1 - index);
+}
+
 export function getHabitDetail(input: HabitDetailInput): HabitDetail {
-  const { habit, logsByMonth, today, firstWeekday } = input;
+  const { habit, logsByMonth, today } = input;
   const yearStartDate = getTrailingRange(today, YEAR_DAY_COUNT).firstDate;
   const firstDate = habit.startDate < yearStartDate ? habit.startDate : yearStartDate;
   const days = listHabitDays(habit, logsByMonth, { firstDate, lastDate: today }, today);
@@ -94,7 +122,6 @@ export function getHabitDetail(input: HabitDetailInput): HabitDetail {
     last30DayTotals: getDayTotals(yearDays.slice(-RECENT_DAY_COUNT), today),
     last7Days,
     last7DayTotals: getDayTotals(last7Days, today),
-    yearWeeks: groupIntoWeeks(yearDays, yearStartDate, firstWeekday),
-    yearTotals: getDayTotals(yearDays, today),
+    pastYear: buildHabitYear(input, yearDays, yearStartDate),
   };
 }

@@ -28,7 +28,7 @@ describe('formatTodayStatus', () => {
     ['2 over target', {}, 5],
     ['Skipped today', {}, 'skipped'],
     ['Paused', { isPaused: true }, 0],
-    ['Not scheduled today', { weekdays: [0] }, 1],
+    ['Day off', { weekdays: [0] }, 1],
   ])('returns "%s"', (expectedText, habitOptions, entry) => {
     const habit = createTestHabit({ dailyTarget: 3, ...habitOptions });
     const { todayDay } = createDetail(habit, { '2027-01-21': entry });

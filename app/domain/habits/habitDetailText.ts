@@ -55,7 +55,7 @@ export function formatTodayStatus(
     case 'paused':
       return 'Paused';
     case 'unscheduled':
-      return 'Not scheduled today';
+      return 'Day off';
     default:
       return `${formatUnitCount(target - count, unit, formatNumber)} to go`;
   }

@@ -1,5 +1,5 @@
 import { HABIT_TEMPLATES } from './habitTemplates';
-import { formatUnitCount, getUnitLabel } from './habitUnits';
+import { formatSingleUnit, formatUnitCount, getUnitLabel } from './habitUnits';
 
 describe('formatUnitCount', () => {
   it.each([
@@ -18,5 +18,18 @@ describe('formatUnitCount', () => {
 describe('getUnitLabel', () => {
   it.each(HABIT_TEMPLATES)('has a singular for the template unit $unit', ({ unit }) => {
     expect(getUnitLabel(1, unit)).not.toBe(unit);
+  });
+});
+
+describe('formatSingleUnit', () => {
+  it.each([
+    ['pages', 'a page'],
+    ['Glasses', 'a glass'],
+    ['entries', 'an entry'],
+    ['hours', 'an hour'],
+    ['times', 'one'],
+    ['sun salutations', 'one'],
+  ])('formats %s as "%s"', (unit, expectedText) => {
+    expect(formatSingleUnit(unit)).toBe(expectedText);
   });
 });

@@ -71,6 +71,8 @@ const SINGULARS_BY_PLURAL = new Map<string, string>([
   ['stretches', 'stretch'],
 ]);
 
+const VOWEL_SOUND_PATTERN = /^([aeio]|hour)/;
+
 /** Returns the form of the plural `unit` that agrees with `count`. An unknown unit is unchanged. */
 export function getUnitLabel(count: number, unit: string): string {
   const singular = SINGULARS_BY_PLURAL.get(unit.charAt(0).toLowerCase() + unit.slice(1));
@@ -80,4 +82,13 @@ export function getUnitLabel(count: number, unit: string): string {
 /** Returns text such as "1 page" or "3 glasses". */
 export function formatUnitCount(count: number, unit: string, formatNumber: FormatNumber): string {
   return `${formatNumber(count)} ${getUnitLabel(count, unit)}`;
+}
+
+/** Returns text such as "a page" or "an entry", or "one" for a unit that takes no article. */
+export function formatSingleUnit(unit: string): string {
+  const singular = SINGULARS_BY_PLURAL.get(unit.toLowerCase());
+  if (singular === undefined || singular === 'time') {
+    return 'one';
+  }
+  return `${VOWEL_SOUND_PATTERN.test(singular) ? 'an' : 'a'} ${singular}`;
 }

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Habit } from '../../domain/habits/habit';
+import { createRefusal } from '../../domain/habits/habitRefusal';
 import type { DateKey } from '../../domain/time/calendar';
 import { useRuntime } from '../../runtime/runtimeContext';
+import { isDayUnavailable } from './useLogFailure';
 
 export type OpenDaySheet = (habitId: string, date: DateKey) => void;
 
@@ -22,10 +24,14 @@ export function useDaySheetTarget(): DaySheetTarget {
 
   const openDaySheet = useCallback<OpenDaySheet>(
     (habitId, date) => {
+      if (isDayUnavailable(stores.habitLogs.getState(), date)) {
+        stores.snackbar.showMessage({ text: createRefusal('storageUnavailable').message });
+        return;
+      }
       services.haptics.playLight();
       setTarget({ habitId, date });
     },
-    [services],
+    [services, stores],
   );
 
   return {

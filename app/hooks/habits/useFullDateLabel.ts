@@ -1,8 +1,7 @@
 import { addDays, type DateKey } from '../../domain/time/calendar';
+import { getYear } from '../../domain/time/year';
 import { useLocale } from '../useLocale';
 import { useToday } from '../useSystemState';
-
-const YEAR_LENGTH = 4;
 
 /** Returns text such as "Yesterday · Wednesday, January 20". It names any year but the current one. */
 export function useFullDateLabel(date: DateKey): string {
@@ -12,6 +11,6 @@ export function useFullDateLabel(date: DateKey): string {
   if (date === today || date === addDays(today, -1)) {
     return `${formatRelativeDate(date, today, 'weekday')} · ${dateText}`;
   }
-  const year = date.slice(0, YEAR_LENGTH);
-  return today.startsWith(year) ? dateText : `${dateText}, ${year}`;
+  const year = getYear(date);
+  return year === getYear(today) ? dateText : `${dateText}, ${year}`;
 }

@@ -16,6 +16,8 @@ export interface HabitDaySheetState {
   countText: string;
   countError: string | undefined;
   hasTypedCount: boolean;
+  /** The amount that saving would leave: that of a valid typed count, or else the logged one. */
+  draftAmount: number;
   changeCountText(text: string): void;
   /** Saves a typed count first; an invalid one shows its error and prevents `change`. */
   applyChange(change: DayChange): Promise<boolean>;
@@ -39,7 +41,8 @@ export function useHabitDaySheet(
   const countText = typedText ?? String(day.count);
   const typedChange = { type: 'setCount', count: parseIntegerText(countText) } as const;
   const hasTypedCount = typedChange.count !== day.count;
-  const isCountValid = applyDayChange(day, typedChange) !== null;
+  const typedEntry = applyDayChange(day, typedChange);
+  const isCountValid = typedEntry !== null;
 
   function changeCountText(text: string): void {
     setTypedText(text);
@@ -82,6 +85,7 @@ export function useHabitDaySheet(
     countText,
     countError,
     hasTypedCount,
+    draftAmount: typedEntry?.amount ?? day.amount,
     changeCountText,
     applyChange,
     applyChangeAndClose: (change) => applyChange(change).then(closeIfSaved),

@@ -35,6 +35,10 @@ test('habit detail at the limits', async ({ phone, page }) => {
   await openHabitDetail(page, 'Practice the cello');
   await phone.getHeading('Past year').waitFor();
   await phone.saveScreenshot('detail-long-text');
+  await phone.tapButton('Previous year');
+  await phone.tapButton('Previous year');
+  await page.getByRole('img', { name: '2025' }).scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('detail-earlier-year');
   await openHabitDetail(page, 'قراءة');
   await phone.saveScreenshot('detail-max-count');
 });

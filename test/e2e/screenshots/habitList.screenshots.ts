@@ -74,3 +74,17 @@ test('habits that failed to load', async ({ phone, page }) => {
   await phone.tapButton('Your habits didn’t load');
   await phone.saveScreenshot('habits-failed');
 });
+
+test('a log that failed to load', async ({ phone, page }) => {
+  await phone.openScenario('sampleData');
+  await page.evaluate(() => {
+    window.tarnPreview.device.keyValueStorage.failNextRead('habitLogs/2027-01');
+    window.tarnPreview.restartProcess();
+  });
+  await phone.getButton('Retry').waitFor();
+  await phone.saveScreenshot('habits-log-failed-home');
+  await phone.tapButton('Habits');
+  await phone.saveScreenshot('habits-log-failed');
+  await phone.tapButton('Water, Not loaded');
+  await phone.saveScreenshot('habits-log-failed-detail');
+});

@@ -12,8 +12,7 @@ import { PressableScale } from '../../common/PressableScale';
 import { APPEARANCES_BY_STATUS } from './dayAppearance';
 import { DayBackground } from './DayBackground';
 
-export const DAY_CELL_MARGIN = 3;
-
+const CELL_MARGIN = 3;
 const MAX_FONT_SCALE = 1.3;
 const PRESSED_SCALE = 0.88;
 const STATUS_LABELS: Record<DayStatus, string> = {
@@ -39,6 +38,7 @@ export function CalendarDayCell({ day, color, onPress }: CalendarDayCellProps): 
   const { formatDate, formatNumber } = useLocale();
   const { date, status, count, target } = day;
   const isToday = date === useToday();
+  const isFuture = status === 'future';
   const labelParts = [
     formatDate(date, 'weekdayMonthDay'),
     isToday && 'today',
@@ -49,7 +49,7 @@ export function CalendarDayCell({ day, color, onPress }: CalendarDayCellProps): 
   return (
     <PressableScale
       aria-label={labelParts.filter(Boolean).join(', ')}
-      disabled={status === 'future'}
+      disabled={isFuture}
       pressedScale={PRESSED_SCALE}
       onPress={onPress}
       style={styles.cell}
@@ -63,7 +63,7 @@ export function CalendarDayCell({ day, color, onPress }: CalendarDayCellProps): 
         />
         <AppText
           isCentered
-          variant="smallStrong"
+          variant={isFuture ? 'small' : 'smallStrong'}
           colorRole={isToday || status === 'partial' ? 'text' : 'secondaryText'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={status === 'done' && { color: getForegroundColor(color) }}
@@ -76,8 +76,9 @@ export function CalendarDayCell({ day, color, onPress }: CalendarDayCellProps): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { height: SIZES.touchTarget },
-  content: { flex: 1, justifyContent: 'center', margin: DAY_CELL_MARGIN },
+  // A future day is disabled, but its number must stay legible.
+  cell: { height: SIZES.touchTarget, opacity: 1 },
+  content: { flex: 1, justifyContent: 'center', margin: CELL_MARGIN },
   todayOutline: {
     position: 'absolute',
     inset: -1,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type DayStatus, getDayProgress } from '../../../domain/habits/habitDay';
-import { getUnitLabel } from '../../../domain/habits/habitUnits';
+import { formatSingleUnit } from '../../../domain/habits/habitUnits';
 import { useChangeHabitDay } from '../../../hooks/habits/useChangeHabitDay';
 import { getTintColor } from '../../../theme/colorUtilities';
 import { Icon, type IconName } from '../../common/Icon';
@@ -21,6 +21,7 @@ export function CountProgressCard(props: ProgressCardProps): ReactElement {
   const { habit, color } = props;
   const { todayDay } = props.detail;
   const changeHabitDay = useChangeHabitDay();
+  const logLabel = `Add ${formatSingleUnit(habit.unit)}`;
   const ring = (
     <ProgressRing
       fraction={getDayProgress(todayDay)}
@@ -40,8 +41,7 @@ export function CountProgressCard(props: ProgressCardProps): ReactElement {
     <DailyProgressCard
       {...props}
       illustration={ring}
-      caption={getUnitLabel(todayDay.target, habit.unit)}
-      logButton={{ label: 'Add one', accessibilityLabel: `Add one to ${habit.name}` }}
+      logButton={{ label: logLabel, accessibilityLabel: `${logLabel} to ${habit.name}` }}
       secondaryAction={{
         icon: 'checkmark-done',
         label: 'Complete today',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { Habit } from '../../../domain/habits/habit';
 import type { HabitDetail } from '../../../domain/habits/habitDetail';
+import { formatSingleUnit } from '../../../domain/habits/habitUnits';
 import { useCompletionAnimation } from '../../../hooks/habits/detail/useCompletionAnimation';
 import { useChangeHabitDay } from '../../../hooks/habits/useChangeHabitDay';
 import { useHabitPause } from '../../../hooks/habits/useHabitPause';
@@ -21,7 +22,7 @@ export interface ProgressCardProps {
 
 interface DailyProgressCardProps extends ProgressCardProps {
   illustration: ReactNode;
-  caption: string;
+  volumeText?: string;
   logButton: Pick<ButtonProps, 'label' | 'accessibilityLabel'>;
   secondaryAction: ButtonProps;
 }
@@ -31,7 +32,7 @@ export function DailyProgressCard({
   detail,
   color,
   illustration,
-  caption,
+  volumeText,
   logButton,
   secondaryAction,
   onEditToday,
@@ -49,7 +50,7 @@ export function DailyProgressCard({
     <Card>
       <View style={styles.summaryRow}>
         <Animated.View style={completionStyle}>{illustration}</Animated.View>
-        <DailyProgressSummary habit={habit} day={todayDay} caption={caption} />
+        <DailyProgressSummary habit={habit} day={todayDay} volumeText={volumeText} />
       </View>
       {isPaused ? (
         <Button
@@ -66,7 +67,7 @@ export function DailyProgressCard({
               icon="remove"
               variant="outlined"
               size={SIZES.button}
-              accessibilityLabel={`Remove one from ${habit.name}`}
+              accessibilityLabel={`Remove ${formatSingleUnit(habit.unit)} from ${habit.name}`}
               isDisabled={todayDay.amount === 0}
               onPress={() => addUnits(-1)}
             />

@@ -14,11 +14,14 @@ import { Icon, type IconName } from '../../common/Icon';
 
 const MAX_HERO_COUNT = 99;
 const MAX_COUNT_FONT_SCALE = 1.15;
+const PRIMARY_TEXT_PROPS = { variant: 'bodyStrong', colorRole: 'text' } as const;
+const SECONDARY_TEXT_PROPS = { variant: 'small', colorRole: 'secondaryText' } as const;
 
 interface DailyProgressSummaryProps {
   habit: Habit;
   day: HabitDay;
-  caption: string;
+  /** Water's volume. Without it, the status is the most prominent line under the count. */
+  volumeText?: string;
 }
 
 function IconLabel({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -35,11 +38,11 @@ function IconLabel({ icon, text }: { icon: IconName; text: string }): ReactEleme
 export function DailyProgressSummary({
   habit,
   day,
-  caption,
+  volumeText,
 }: DailyProgressSummaryProps): ReactElement {
   const { formatNumber, formatTime, formatWeekdays } = useLocale();
   const nextReminderTime = getNextReminderTime(habit, day, getLocalTime(useMinuteStartMs()));
-  const isDone = day.status === 'done';
+  const statusProps = volumeText === undefined ? PRIMARY_TEXT_PROPS : SECONDARY_TEXT_PROPS;
   return (
     <View style={styles.column}>
       <AppText variant="captionStrong" colorRole="secondaryText">
@@ -54,10 +57,10 @@ export function DailyProgressSummary({
           {` /\u00A0${formatNumber(day.target)}`}
         </AppText>
       </AppText>
-      <AppText variant="bodyStrong">{caption}</AppText>
+      {volumeText !== undefined && <AppText {...PRIMARY_TEXT_PROPS}>{volumeText}</AppText>}
       <AppText
-        variant={isDone ? 'smallStrong' : 'small'}
-        colorRole={isDone ? 'success' : 'secondaryText'}
+        variant={statusProps.variant}
+        colorRole={day.status === 'done' ? 'success' : statusProps.colorRole}
       >
         {formatTodayStatus(day, habit.unit, formatNumber)}
       </AppText>

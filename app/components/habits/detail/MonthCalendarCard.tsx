@@ -8,7 +8,7 @@ import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { IconButton } from '../../common/IconButton';
-import { CalendarDayCell, DAY_CELL_MARGIN } from './CalendarDayCell';
+import { CalendarDayCell } from './CalendarDayCell';
 import { CalendarLegend } from './CalendarLegend';
 
 interface MonthCalendarCardProps {
@@ -27,7 +27,14 @@ export function MonthCalendarCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="section" style={styles.column}>
+        <AppText
+          adjustsFontSizeToFit
+          role="heading"
+          aria-live="polite"
+          variant="section"
+          numberOfLines={1}
+          style={styles.column}
+        >
           {calendar.title}
         </AppText>
         {!calendar.isCurrentMonth && (
@@ -83,7 +90,8 @@ export function MonthCalendarCard({
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.lg },
-  grid: { marginHorizontal: -DAY_CELL_MARGIN, marginBottom: SPACING.md },
+  // The grid extends into the card's padding, so that a cell is 44 wide on a 360 dp phone.
+  grid: { marginHorizontal: -SPACING.sm, marginBottom: SPACING.md },
   row: { flexDirection: 'row' },
   weekdayRow: { marginBottom: SPACING.xs },
   column: { flex: 1 },

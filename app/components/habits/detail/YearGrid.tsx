@@ -1,60 +1,73 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path, type PathProps } from 'react-native-svg';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { HabitWeek } from '../../../domain/habits/habitDetail';
-import { DAYS_PER_WEEK } from '../../../domain/time/calendar';
+import { listWeekdays } from '../../../domain/time/calendar';
+import { useColumnScroll } from '../../../hooks/habits/detail/useColumnScroll';
 import { useLocale } from '../../../hooks/useLocale';
-import { applyAlpha, getTrackColor } from '../../../theme/colorUtilities';
-import { useTheme } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
-import { type DayAppearance, getPartialFillColor } from './dayAppearance';
-import { buildCellPaths, CELL_PITCH, listMonthOffsets } from './yearGridGeometry';
+import { YearGridCells } from './YearGridCells';
+import { CELL_PITCH, listMonthLabels } from './yearGridGeometry';
 
-const EMPTY_CELL_ALPHA = 0.04;
-/** A month that starts nearer than this to the right edge has its label aligned to that edge. */
-const MONTH_LABEL_WIDTH = 3 * CELL_PITCH;
-const MAX_FONT_SCALE = 1.2;
+/** The labels line up with cells of a fixed size. */
+const LABEL_PROPS = {
+  variant: 'caption',
+  colorRole: 'secondaryText',
+  allowFontScaling: false,
+} as const;
 
-export function YearGrid({ weeks, color }: { weeks: HabitWeek[]; color: string }): ReactElement {
-  const { colors } = useTheme();
-  const { formatDate } = useLocale();
-  const width = weeks.length * CELL_PITCH;
-  const pathPropsByAppearance: Record<DayAppearance, PathProps> = {
-    done: { fill: color },
-    partial: { fill: getPartialFillColor(color) },
-    missed: { fill: getTrackColor(colors.text) },
-    skipped: { fill: 'none', stroke: colors.outline, strokeDasharray: '2 2' },
-    notDue: { fill: colors.outline },
-    empty: { fill: applyAlpha(colors.text, EMPTY_CELL_ALPHA) },
-  };
+interface YearGridProps {
+  weeks: HabitWeek[];
+  color: string;
+  accessibilityLabel: string;
+}
+
+export function YearGrid({ weeks, color, accessibilityLabel }: YearGridProps): ReactElement {
+  const { firstWeekday, formatDate, formatWeekday } = useLocale();
+  const { scrollViewRef, scrollViewProps, visibleColumnRange, handleContainerLayout } =
+    useColumnScroll(weeks.length, CELL_PITCH);
 
   return (
-    <View aria-hidden style={styles.grid}>
-      <Svg width={width} height={DAYS_PER_WEEK * CELL_PITCH}>
-        {[...buildCellPaths(weeks)].map(([appearance, path]) => (
-          <Path key={appearance} d={path} {...pathPropsByAppearance[appearance]} />
+    <View style={styles.row}>
+      <View aria-hidden>
+        {listWeekdays(firstWeekday).map((weekday) => (
+          <AppText key={weekday} {...LABEL_PROPS} isCentered style={styles.weekdayLabel}>
+            {formatWeekday(weekday, 'weekdayNarrow')}
+          </AppText>
         ))}
-      </Svg>
-      {listMonthOffsets(weeks).map(({ date, offset }) => (
-        <AppText
-          key={date}
-          variant="caption"
-          colorRole="secondaryText"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[
-            styles.monthLabel,
-            width - offset < MONTH_LABEL_WIDTH ? { right: 0 } : { left: offset },
-          ]}
+      </View>
+      <View onLayout={handleContainerLayout} style={styles.container}>
+        <ScrollView
+          {...scrollViewProps}
+          ref={scrollViewRef}
+          role="img"
+          aria-label={accessibilityLabel}
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
         >
-          {formatDate(date, 'monthShort')}
-        </AppText>
-      ))}
+          <View aria-hidden style={styles.grid}>
+            <YearGridCells weeks={weeks} color={color} />
+            {listMonthLabels(weeks, visibleColumnRange).map(({ date, columnIndex }) => (
+              <AppText
+                key={date}
+                {...LABEL_PROPS}
+                numberOfLines={1}
+                style={[styles.monthLabel, { left: columnIndex * CELL_PITCH }]}
+              >
+                {formatDate(date, 'monthShort')}
+              </AppText>
+            ))}
+          </View>
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  weekdayLabel: { height: CELL_PITCH },
+  container: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   grid: { paddingBottom: SPACING.xl },
   monthLabel: { position: 'absolute', bottom: 0 },
 });

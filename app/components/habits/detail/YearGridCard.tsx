@@ -1,61 +1,61 @@
-import { type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import type { HabitDetail } from '../../../domain/habits/habitDetail';
-import { listWeekdays } from '../../../domain/time/calendar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { selectPlural } from '../../../domain/common/text';
+import type { Habit } from '../../../domain/habits/habit';
+import type { HabitYear } from '../../../domain/habits/habitDetail';
+import { useHabitYear } from '../../../hooks/habits/detail/useHabitYear';
 import { useLocale } from '../../../hooks/useLocale';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
-import { SectionTitle } from '../../common/SectionTitle';
+import { IconButton } from '../../common/IconButton';
 import { YearGrid } from './YearGrid';
-import { CELL_PITCH } from './yearGridGeometry';
 
 interface YearGridCardProps {
-  detail: HabitDetail;
+  habit: Habit;
+  pastYear: HabitYear;
   color: string;
 }
 
-export function YearGridCard({ detail, color }: YearGridCardProps): ReactElement {
-  const { firstWeekday, formatNumber, formatWeekday } = useLocale();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const { doneDayCount } = detail.yearTotals;
-  const summary = `${formatNumber(doneDayCount)} ${doneDayCount === 1 ? 'day' : 'days'} on target`;
+export function YearGridCard({ habit, pastYear, color }: YearGridCardProps): ReactElement {
+  const { formatNumber } = useLocale();
+  const { title, weeks, doneDayCount, ...paging } = useHabitYear(habit, pastYear);
+  const summary = `${formatNumber(doneDayCount)} ${selectPlural(doneDayCount, 'day')} on target`;
   return (
     <Card style={styles.card}>
-      <SectionTitle isInCard title="Past year" detail={summary} />
-      <View style={styles.row}>
-        <View aria-hidden>
-          {listWeekdays(firstWeekday).map((weekday) => (
-            <AppText
-              key={weekday}
-              isCentered
-              variant="caption"
-              colorRole="secondaryText"
-              allowFontScaling={false}
-              style={styles.weekdayLabel}
-            >
-              {formatWeekday(weekday, 'weekdayNarrow')}
-            </AppText>
-          ))}
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" aria-live="polite" variant="section">
+            {title}
+          </AppText>
+          <AppText variant="small" colorRole="secondaryText">
+            {summary}
+          </AppText>
         </View>
-        <ScrollView
-          ref={scrollViewRef}
-          horizontal
-          role="img"
-          aria-label={`Past year, ${summary}`}
-          tabIndex={0}
-          showsHorizontalScrollIndicator={false}
-          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-        >
-          <YearGrid weeks={detail.yearWeeks} color={color} />
-        </ScrollView>
+        {(paging.hasPreviousYear || paging.hasNextYear) && (
+          <>
+            <IconButton
+              icon="chevron-back"
+              accessibilityLabel="Previous year"
+              isDisabled={!paging.hasPreviousYear}
+              onPress={paging.showPreviousYear}
+            />
+            <IconButton
+              icon="chevron-forward"
+              accessibilityLabel="Next year"
+              isDisabled={!paging.hasNextYear}
+              onPress={paging.showNextYear}
+            />
+          </>
+        )}
       </View>
+      <YearGrid weeks={weeks} color={color} accessibilityLabel={`${title}, ${summary}`} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  weekdayLabel: { height: CELL_PITCH },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.lg },
+  titles: { flex: 1 },
 });

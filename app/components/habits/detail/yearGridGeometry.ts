@@ -1,9 +1,13 @@
+import type { IntegerRange } from '../../../domain/common/integerRange';
 import type { HabitWeek } from '../../../domain/habits/habitDetail';
 import { type DateKey, getDayOfMonth } from '../../../domain/time/calendar';
 import { APPEARANCES_BY_STATUS, type DayAppearance } from './dayAppearance';
 
 /** The distance between the origins of adjacent cells. */
 export const CELL_PITCH = 16;
+
+/** The width of a month label. */
+const LABEL_COLUMN_COUNT = 2;
 
 /** Both are relative to a cell's origin, and centered in its 16 x 16 area. */
 const ROUNDED_SQUARE_PATH = 'm4.5 1.5h7q3 0 3 3v7q0 3-3 3h-7q-3 0-3-3v-7q0-3 3-3z';
@@ -26,10 +30,17 @@ export function buildCellPaths(weeks: HabitWeek[]): Map<DayAppearance, string> {
   return pathsByAppearance;
 }
 
-/** Returns the first date of each month, with the x offset of the week that contains it. */
-export function listMonthOffsets(weeks: HabitWeek[]): { date: DateKey; offset: number }[] {
-  return weeks.flatMap((week, columnIndex) => {
+/** Returns the month labels that fit wholly in `visibleColumnRange`, so that none is clipped. */
+export function listMonthLabels(
+  weeks: HabitWeek[],
+  visibleColumnRange: IntegerRange,
+): { date: DateKey; columnIndex: number }[] {
+  return weeks.flatMap((week, weekIndex) => {
     const firstDay = week.find((day) => day !== null && getDayOfMonth(day.date) === 1);
-    return firstDay ? [{ date: firstDay.date, offset: columnIndex * CELL_PITCH }] : [];
+    const columnIndex = Math.min(weekIndex, weeks.length - LABEL_COLUMN_COUNT);
+    const lastColumnIndex = columnIndex + LABEL_COLUMN_COUNT - 1;
+    const isVisible =
+      columnIndex >= visibleColumnRange.min && lastColumnIndex <= visibleColumnRange.max;
+    return firstDay && isVisible ? [{ date: firstDay.date, columnIndex }] : [];
   });
 }

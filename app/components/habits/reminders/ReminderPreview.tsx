@@ -1,24 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_REMINDERS_PER_HABIT } from '../../../domain/habits/habit';
 import type { TimeOfDay } from '../../../domain/time/timeOfDay';
 import { useLocale } from '../../../hooks/useLocale';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 
-/** Two lines, so that the sheet's stepper does not move while the count changes. */
-const MIN_LIST_HEIGHT = 48;
+const MAX_24_HOUR_COLUMN_COUNT = 5;
+const MAX_12_HOUR_COLUMN_COUNT = 4;
+const ROW_HEIGHT = 24;
+const MAX_FONT_SCALE = 1.15;
 
 export function ReminderPreview({ times }: { times: TimeOfDay[] }): ReactElement {
-  const { formatTime } = useLocale();
+  const { formatTime, uses24HourClock } = useLocale();
+  const maxColumnCount = uses24HourClock ? MAX_24_HOUR_COLUMN_COUNT : MAX_12_HOUR_COLUMN_COUNT;
+  const rowCount = Math.ceil(times.length / maxColumnCount);
+  const columnCount = Math.ceil(times.length / rowCount);
+  // The height fits the longest list, so the sheet's stepper does not move while the count changes.
+  const minHeight = Math.ceil(MAX_REMINDERS_PER_HABIT / maxColumnCount) * ROW_HEIGHT;
+
   return (
     <Card variant="surface" style={styles.card}>
-      <AppText variant="small" colorRole="secondaryText">
+      <AppText isCentered variant="small" colorRole="secondaryText">
         You will be reminded at
       </AppText>
-      <View role="list" style={styles.list}>
+      <View role="list" style={[styles.list, { minHeight }]}>
         {times.map((time) => (
-          <AppText key={time} role="listitem" variant="bodyStrong" style={styles.time}>
+          <AppText
+            key={time}
+            isCentered
+            role="listitem"
+            variant="smallStrong"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={{ width: `${Math.floor(100 / columnCount)}%`, minHeight: ROW_HEIGHT }}
+          >
             {formatTime(time)}
           </AppText>
         ))}
@@ -28,7 +44,11 @@ export function ReminderPreview({ times }: { times: TimeOfDay[] }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs },
-  list: { minHeight: MIN_LIST_HEIGHT, flexDirection: 'row', flexWrap: 'wrap' },
-  time: { minWidth: '20%', paddingRight: SPACING.md },
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignContent: 'center',
+  },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { getUnitLabel } from '../../../domain/habits/habitUnits';
+import { formatSingleUnit } from '../../../domain/habits/habitUnits';
 import { formatVolume, formatVolumeProgress } from '../../../domain/habits/volume';
 import { useChangeHabitDay } from '../../../hooks/habits/useChangeHabitDay';
 import { useLocale } from '../../../hooks/useLocale';
@@ -13,7 +13,6 @@ export function WaterProgressCard(props: ProgressCardProps): ReactElement {
   const { volumeUnit, formatNumber } = useLocale();
   const changeHabitDay = useChangeHabitDay();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const unitText = getUnitLabel(1, habit.unit) === 'glass' ? 'a glass' : 'one';
   const unitVolumeText = formatVolume(todayDay.amountPerUnit, volumeUnit, formatNumber);
 
   function logVolume(volumeMl: number): void {
@@ -26,8 +25,8 @@ export function WaterProgressCard(props: ProgressCardProps): ReactElement {
       <DailyProgressCard
         {...props}
         illustration={<WaterGlass day={todayDay} colorId={habit.colorId} />}
-        caption={formatVolumeProgress(todayDay.amount, targetAmount, volumeUnit, formatNumber)}
-        logButton={{ label: `Add ${unitText} · ${unitVolumeText}` }}
+        volumeText={formatVolumeProgress(todayDay.amount, targetAmount, volumeUnit, formatNumber)}
+        logButton={{ label: `Add ${formatSingleUnit(habit.unit)} · ${unitVolumeText}` }}
         secondaryAction={{
           icon: 'water-outline',
           label: 'Other amount',

@@ -6,13 +6,12 @@ import { useRuntime } from '../../../runtime/runtimeContext';
 import { useLocale } from '../../useLocale';
 import { useToday } from '../../useSystemState';
 
-export function useHabitDetail(habit: Habit): { detail: HabitDetail; isHistoryLoaded: boolean } {
-  const { logsByMonth, historyStatus } = useStore(useRuntime().stores.habitLogs);
+export function useHabitDetail(habit: Habit): HabitDetail {
+  const logsByMonth = useStore(useRuntime().stores.habitLogs, (state) => state.logsByMonth);
   const { firstWeekday } = useLocale();
   const today = useToday();
-  const detail = useMemo(
+  return useMemo(
     () => getHabitDetail({ habit, logsByMonth, today, firstWeekday }),
     [habit, logsByMonth, today, firstWeekday],
   );
-  return { detail, isHistoryLoaded: historyStatus === 'ready' };
 }

@@ -1,0 +1,5 @@
+import type { DateKey } from './calendar';
+
+export function getYear(date: DateKey): number {
+  return Number(date.slice(0, 4));
+}
