@@ -81,6 +81,19 @@ test.describe('Tasks', () => {
     await expect(getTask(page, 'Oil the bike chain')).not.toBeChecked();
   });
 
+  test('a swipe that is taken back does not complete the row', async ({ page }) => {
+    const task = getTask(page, 'Oil the bike chain');
+    await task.hover({ position: { x: 250, y: 20 } });
+
+    await page.mouse.down();
+    const { x, y } = await task.boundingBox();
+    await page.mouse.move(x + 100, y + 20, { steps: 8 });
+    await page.mouse.move(x + 250, y + 20, { steps: 8 });
+    await page.mouse.up();
+
+    await expect(task).not.toBeChecked();
+  });
+
   test('a right swipe on a row returns Home and changes no task', async ({ phone, page }) => {
     await phone.swipeFrom(getTask(page, 'Pay the electricity bill'), 160, 0);
 

@@ -16,14 +16,14 @@ import Animated, {
 import { DISABLED_OPACITY, DURATIONS_MS } from '../../theme/tokens';
 
 const DEFAULT_PRESSED_SCALE = 0.97;
-/** A touch that travels farther than this is a swipe, even if it ends on the same control. */
+/** A touch that travels farther than this is a swipe, even if it returns to its origin. */
 const MAX_TAP_DISTANCE = 20;
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface PressableScaleProps extends Omit<
   PressableProps,
-  'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'
+  'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressMove' | 'onPressOut'
 > {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -39,20 +39,27 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps): ReactElement {
   const scale = useSharedValue(1);
-  const touchOrigin = useRef<{ pageX: number; pageY: number } | null>(null);
+  const touchOrigin = useRef({ pageX: 0, pageY: 0 });
+  const isSwipe = useRef(false);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePressIn({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     touchOrigin.current = { pageX, pageY };
+    isSwipe.current = false;
     scale.set(withTiming(pressedScale, { duration: DURATIONS_MS.press }));
   }
 
+  function handlePressMove({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const origin = touchOrigin.current;
+    if (Math.hypot(pageX - origin.pageX, pageY - origin.pageY) > MAX_TAP_DISTANCE) {
+      isSwipe.current = true;
+    }
+  }
+
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
-    const origin = touchOrigin.current ?? nativeEvent;
-    touchOrigin.current = null;
-    const distance = Math.hypot(nativeEvent.pageX - origin.pageX, nativeEvent.pageY - origin.pageY);
-    // Keyboard and screen reader presses have no coordinates; their NaN distance passes.
-    if (distance > MAX_TAP_DISTANCE) {
+    // A keyboard or screen reader press has no coordinates, and no press-in that resets `isSwipe`.
+    const isTouch = nativeEvent.pageX !== undefined;
+    if (isTouch && isSwipe.current) {
       return;
     }
     onPress();
@@ -64,6 +71,7 @@ export function PressableScale({
       {...pressableProps}
       onPress={handlePress}
       onPressIn={handlePressIn}
+      onPressMove={handlePressMove}
       onPressOut={() => scale.set(withSpring(1))}
       style={[pressableProps.disabled && styles.disabled, style, animatedStyle]}
     />
