@@ -32,7 +32,7 @@ export async function launchApp(device: FakeDevice = createTestDevice()) {
 }
 
 /** Marks Onboarding as done in the stored settings, unless they are damaged or too new. */
-export function seedFinishedOnboarding(device: FakeDevice) {
+function seedFinishedOnboarding(device: FakeDevice) {
   const rawValue = device.keyValueStorage.valuesByKey.get(SETTINGS_COLLECTION.key);
   const stored = rawValue === undefined ? undefined : decodeValue(SETTINGS_COLLECTION, rawValue);
   if (stored === undefined || stored.status === 'valid') {
