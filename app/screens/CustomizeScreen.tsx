@@ -2,7 +2,6 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../components/common/Header';
 import { Screen } from '../components/common/Screen';
-import { ScreenScrollView } from '../components/common/ScreenScrollView';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { AccentPicker } from '../components/customize/AccentPicker';
 import { ClockPicker } from '../components/customize/ClockPicker';
@@ -55,9 +54,7 @@ export function CustomizeScreen(): ReactElement {
         />
       </View>
       <View style={styles.picker}>
-        <ScreenScrollView key={tabId}>
-          <Picker />
-        </ScreenScrollView>
+        <Picker />
       </View>
     </Screen>
   );

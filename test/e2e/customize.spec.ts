@@ -52,6 +52,15 @@ test.describe('Customize at 360x640', () => {
     await expect(phone.getField('Hex color')).toHaveValue(/^#\w{4}B4$/);
   });
 
+  test('brings the error of the hex field into view', async ({ phone, page }) => {
+    await selectTab(page, 'Color');
+    await phone.getField('Hex color').fill('#12');
+
+    await phone.getField('Hex color').press('Enter');
+
+    await expect(phone.getText(/^Enter a color like/)).toBeInViewport({ ratio: 1 });
+  });
+
   test('leaves room for every widget and favorite under the tallest clock', async ({
     phone,
     page,

@@ -29,3 +29,15 @@ test('Onboarding has no accessibility violations', async ({ phone }) => {
     await phone.tapButton(buttonName);
   }
 });
+
+test('a failed request brings its help into view at 360x640', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.openScenario('firstLaunch');
+  for (const buttonName of ['Get started', 'Skip', 'Skip', 'Skip', 'Grant']) {
+    await phone.tapButton(buttonName);
+  }
+
+  await answerSystemSettings(page, false);
+
+  await expect(phone.getButton('Open App info')).toBeInViewport({ ratio: 1 });
+});

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccentPicker } from '../../hooks/customize/useAccentPicker';
 import { useHexColorField } from '../../hooks/customize/useHexColorField';
+import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { RADII, SIZES } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { ScreenScrollView } from '../common/ScreenScrollView';
 import { TextField } from '../common/TextField';
 import { AccentSliders } from './AccentSliders';
 import { AccentSwatchOption } from './AccentSwatchOption';
@@ -12,8 +14,9 @@ import { OptionGrid } from './OptionGrid';
 export function AccentPicker(): ReactElement {
   const { color, swatchOptions, statusText, pickColor } = useAccentPicker();
   const hexField = useHexColorField(color, pickColor);
+  const scrollProps = useScrollToEnd(hexField.error !== undefined);
   return (
-    <>
+    <ScreenScrollView {...scrollProps}>
       <OptionGrid accessibilityLabel="Accent color">
         {swatchOptions.map((option) => (
           <AccentSwatchOption key={option.name} option={option} onPick={pickColor} />
@@ -37,7 +40,7 @@ export function AccentPicker(): ReactElement {
         leading={<AppText colorRole="secondaryText">Hex</AppText>}
         trailing={<View style={[styles.sample, { backgroundColor: color }]} />}
       />
-    </>
+    </ScreenScrollView>
   );
 }
 

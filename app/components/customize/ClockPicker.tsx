@@ -4,6 +4,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { CLOCK_STYLES } from '../clock/clockStyles';
 import { AppText } from '../common/AppText';
+import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ClockThumbnail } from './ClockThumbnail';
 import { OptionGrid } from './OptionGrid';
@@ -35,7 +36,7 @@ export function ClockPicker(): ReactElement {
   const { changeSettings } = useRuntime().stores.settings;
   const selectedId = useSettings((settings) => settings.clockStyleId);
   return (
-    <>
+    <ScreenScrollView>
       <OptionGrid accessibilityLabel="Clock style">
         {CLOCK_STYLE_IDS.map((clockStyleId) => (
           <OptionTile
@@ -53,6 +54,6 @@ export function ClockPicker(): ReactElement {
         Time format
       </AppText>
       <TimeFormatPicker />
-    </>
+    </ScreenScrollView>
   );
 }

@@ -4,6 +4,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { THEME_CATALOG } from '../../theme/themeCatalog';
 import { ListCard } from '../common/ListCard';
+import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SwitchRow } from '../common/SwitchRow';
 import { OptionGrid } from './OptionGrid';
 import { OptionTile } from './OptionTile';
@@ -14,7 +15,7 @@ export function ThemePicker(): ReactElement {
   const selectedId = useSettings((settings) => settings.themeId);
   const isAuto = useSettings((settings) => settings.autoTheme);
   return (
-    <>
+    <ScreenScrollView>
       <ListCard>
         <SwitchRow
           icon="color-wand-outline"
@@ -37,6 +38,6 @@ export function ThemePicker(): ReactElement {
           </OptionTile>
         ))}
       </OptionGrid>
-    </>
+    </ScreenScrollView>
   );
 }

@@ -35,7 +35,7 @@ function StepDetails({ stepId, status }: StepBodyProps): ReactElement {
 export function StepBody({ stepId, status }: StepBodyProps): ReactElement {
   const { Illustration, title, reason } = STEP_CONTENT[stepId];
   return (
-    <StepScrollView>
+    <StepScrollView shouldScrollToEnd={status === 'failed'}>
       <IllustrationFrame>
         <Illustration />
       </IllustrationFrame>

@@ -1,12 +1,24 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { SPACING } from '../../theme/tokens';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SlideInView } from '../common/SlideInView';
 
-export function StepScrollView({ children }: PropsWithChildren): ReactElement {
+interface StepScrollViewProps {
+  /** Brings help that appears at the end of the step into view. */
+  shouldScrollToEnd?: boolean;
+  children: ReactNode;
+}
+
+export function StepScrollView({
+  shouldScrollToEnd = false,
+  children,
+}: StepScrollViewProps): ReactElement {
+  const scrollProps = useScrollToEnd(shouldScrollToEnd);
   return (
     <ScreenScrollView
+      {...scrollProps}
       showsVerticalScrollIndicator
       tabIndex={0}
       contentContainerStyle={styles.content}

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   ANIMATED_WALLPAPER_IDS,
   STATIC_WALLPAPER_IDS,
 } from '../../domain/wallpapers/wallpaperSettings';
 import { useWallpaper } from '../../hooks/wallpapers/useWallpaper';
 import { useRuntime } from '../../runtime/runtimeContext';
-import { SPACING } from '../../theme/tokens';
 import { ANIMATED_WALLPAPER_NAMES } from '../../theme/wallpapers/animated/animatedWallpaperNames';
 import { STATIC_WALLPAPER_NAMES } from '../../theme/wallpapers/static/staticWallpaperNames';
+import { ScreenScrollView } from '../common/ScreenScrollView';
 import { OptionTile } from '../customize/OptionTile';
 import { AnimatedWallpaperThumbnail } from './animated/AnimatedWallpaperThumbnail';
 import { PhotoOptions } from './PhotoOptions';
@@ -19,7 +18,7 @@ export function WallpaperPicker(): ReactElement {
   const { changeSettings } = useRuntime().stores.settings;
   const wallpaper = useWallpaper();
   return (
-    <View style={styles.sections}>
+    <ScreenScrollView>
       <WallpaperSection title="Still">
         {STATIC_WALLPAPER_IDS.map((id) => (
           <OptionTile
@@ -49,10 +48,6 @@ export function WallpaperPicker(): ReactElement {
       <WallpaperSection title="Your photo">
         <PhotoOptions />
       </WallpaperSection>
-    </View>
+    </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { gap: SPACING.lg },
-});
