@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { getSelectedSummary, type UsageSelection } from '../../domain/usage/usageSelection';
 import { useDisplayNames } from '../../hooks/usage/useDisplayNames';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -9,6 +8,8 @@ import { AppUsageListFooter } from './AppUsageListFooter';
 import { AppUsageRow } from './AppUsageRow';
 import { COLLAPSED_ROW_COUNT } from './usageLayout';
 
+const RENDERED_VIEWPORT_COUNT = 5;
+
 interface AppUsageListProps {
   /** Undefined renders only `header` and `footer`. */
   selection: UsageSelection | undefined;
@@ -16,7 +17,10 @@ interface AppUsageListProps {
   footer: ReactNode;
 }
 
-/** The screen's scroll container, because an expanded list can have hundreds of rows. */
+/**
+ * The screen's scroll container, because an expanded list can have hundreds of rows. It is not a
+ * FlashList, which throws when a row reports its layout after the list was collapsed.
+ */
 export function AppUsageList({ selection, header, footer }: AppUsageListProps): ReactElement {
   const displayNames = useDisplayNames();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -24,10 +28,12 @@ export function AppUsageList({ selection, header, footer }: AppUsageListProps): 
   const isExpandable = records.length > COLLAPSED_ROW_COUNT;
 
   return (
-    <FlashList
+    <FlatList
       data={isExpanded ? records : records.slice(0, COLLAPSED_ROW_COUNT)}
       keyExtractor={(record) => record.packageName}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={RENDERED_VIEWPORT_COUNT}
+      // Clipping detaches the footer on Android, which would dismiss a sheet that it has open.
+      removeClippedSubviews={false}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -46,13 +46,7 @@ export function AppUsageRow({ name, record, selection }: AppUsageRowProps): Reac
         </View>
         <AppText variant="bodyStrong">{durationText}</AppText>
       </View>
-      {/* The key keeps a recycled row from animating from another app's value. */}
-      <ProgressBar
-        key={record.packageName}
-        value={record.foregroundMs}
-        max={fullBarMs}
-        color={colors.accent}
-      />
+      <ProgressBar value={record.foregroundMs} max={fullBarMs} color={colors.accent} />
     </View>
   );
 }

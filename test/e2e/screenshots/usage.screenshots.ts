@@ -23,7 +23,7 @@ test('screen time states', async ({ phone, page }) => {
   await phone.tapButton('Wellbeing');
   await selectTab(page, 'Month');
   await phone.tapButton(/^Show all/);
-  await phone.getButton(/^Show fewer/).scrollIntoViewIfNeeded();
+  await page.getByRole('group', { name: /%/ }).nth(10).scrollIntoViewIfNeeded();
   await phone.saveScreenshot('usage-max-limits');
 
   await page.evaluate(() => window.tarnPreview.device.usageSource.delayNextQuery(60_000));
