@@ -32,6 +32,15 @@ describe('blocking on FocusScreen', () => {
     expect(screen.getByText('No apps blocked')).toBeOnTheScreen();
   });
 
+  it('does not ask for the service while the block list is empty', async () => {
+    const device = createBlockingDevice(undefined, { blockedPackages: [] });
+    device.permissions.setGranted('accessibility', false);
+
+    await renderFocusScreen(device);
+
+    expect(screen.getByText('No apps blocked')).toBeOnTheScreen();
+  });
+
   it('says that blocking stopped while the timer goes on without the service', async () => {
     const device = createBlockingDevice();
     await renderFocusScreen(device);

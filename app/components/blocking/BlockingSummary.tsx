@@ -35,7 +35,7 @@ export function BlockingSummary(): ReactElement | null {
   if (!isEnabled) {
     return null;
   }
-  if (!isGranted) {
+  if (!isGranted && selectedNames.length > 0) {
     return <AccessibilityNotice message="Blocking stopped. The accessibility service is off." />;
   }
   return (
