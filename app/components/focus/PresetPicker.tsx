@@ -12,6 +12,9 @@ import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { PressableScale } from '../common/PressableScale';
 
+/** Three tiles fit a narrow phone up to this font scale. */
+const MAX_FONT_SCALE = 1.2;
+
 interface PresetPickerProps {
   onSelect(durations: FocusDurations): void;
 }
@@ -35,7 +38,7 @@ export function PresetPicker({ onSelect }: PresetPickerProps): ReactElement {
             <AppText
               variant="section"
               colorRole={isSelected ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {name}
             </AppText>
@@ -43,6 +46,7 @@ export function PresetPicker({ onSelect }: PresetPickerProps): ReactElement {
               isCentered
               variant="small"
               colorRole={isSelected ? 'onPrimary' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {durations.workMin} + {durations.breakMin} min
             </AppText>

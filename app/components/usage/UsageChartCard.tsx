@@ -13,6 +13,8 @@ import { SegmentButtons } from './SegmentButtons';
 import { UsageChart, type UsageChartProps } from './UsageChart';
 import { usageLayout } from './usageLayout';
 
+const MAX_TOTAL_FONT_SCALE = 1.2;
+
 export function UsageChartCard({ selection, onSelectSegment }: UsageChartProps): ReactElement {
   const locale = useLocale();
   return (
@@ -26,7 +28,13 @@ export function UsageChartCard({ selection, onSelectSegment }: UsageChartProps):
             <SegmentButtons selection={selection} onSelectSegment={onSelectSegment} />
           )}
         </View>
-        <AppText adjustsFontSizeToFit numberOfLines={1} role="heading" variant="figure">
+        <AppText
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}
+          role="heading"
+          variant="figure"
+        >
           {formatUsageDuration(getSelectedSummary(selection).totalMs)}
         </AppText>
         <AppText variant="small" colorRole="secondaryText">

@@ -1,6 +1,7 @@
-import { BRITISH_LOCALE } from '../../../test/fakes/fakeLocalization';
+import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../../test/fakes/fakeLocalization';
+import { createTestReport } from '../../../test/fixtures/usage';
 import { createFormatters } from '../common/formatters';
-import { formatShare, formatUsageDuration } from './usageText';
+import { formatAxisLabel, formatShare, formatUsageDuration } from './usageText';
 
 describe('formatUsageDuration', () => {
   it.each([
@@ -21,5 +22,18 @@ describe('formatShare', () => {
     [1, 3, '33%'],
   ])('formats %i of %i as "%s"', (partMs, totalMs, expected) => {
     expect(formatShare(partMs, totalMs, createFormatters(BRITISH_LOCALE))).toBe(expected);
+  });
+});
+
+describe('formatAxisLabel', () => {
+  it.each([
+    ['18:00', BRITISH_LOCALE],
+    ['6 PM', AMERICAN_LOCALE],
+  ])('labels an hour as "%s"', (expected, locale) => {
+    const report = createTestReport({});
+
+    const label = formatAxisLabel(report, report.segments[18], createFormatters(locale));
+
+    expect(label).toBe(expected);
   });
 });

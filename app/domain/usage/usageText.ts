@@ -6,6 +6,8 @@ import type { UsageRecord, UsageReport, UsageSegment, UsageSummary } from './usa
 import { getSelectedSummary, includesSource, type UsageSelection } from './usageSelection';
 
 const AXIS_TIMES = ['06:00', '12:00', '18:00'];
+/** Matches in "6:00 AM", which is too wide for the axis, but not in "06:00". */
+const TWELVE_HOUR_ZERO_MINUTES = /:00(?=\s)/;
 
 /** Rounds down to whole minutes: "2 h 46 min". */
 export function formatUsageDuration(durationMs: number): string {
@@ -67,7 +69,9 @@ export function formatAxisLabel(
 ): string | undefined {
   if (period === 'day') {
     const time = getLocalTime(startMs);
-    return AXIS_TIMES.includes(time) ? formatters.formatTime(time) : undefined;
+    return AXIS_TIMES.includes(time)
+      ? formatters.formatTime(time).replace(TWELVE_HOUR_ZERO_MINUTES, '')
+      : undefined;
   }
   const dateStyle = period === 'week' ? 'weekdayNarrow' : 'monthDayShort';
   return formatters.formatDate(getLocalDate(startMs), dateStyle);
@@ -124,6 +128,6 @@ export function formatCoverageNote(
     return `Android has no daily detail before ${dateText}, so earlier days are not counted.`;
   }
   return includesSource(selection, 'bucket')
-    ? 'For older weeks Android keeps no opens, only totals, which can differ from Week.'
+    ? 'Android keeps only total times for older weeks, so their opens are not counted.'
     : null;
 }
