@@ -7,7 +7,7 @@ export const STREAKS_TOPIC: GuideTopic = {
   blocks: [
     {
       kind: 'paragraph',
-      text: 'Tap a habit to see its streaks, its last seven days, a calendar and the past year.',
+      text: 'Tap a habit to see its streaks, its last seven days, a calendar and a grid of each year.',
     },
     { kind: 'subheading', text: 'How a streak works' },
     {

@@ -43,7 +43,7 @@ export const GRAYSCALE_TOPIC: GuideTopic = {
     {
       kind: 'bullets',
       items: [
-        'Tap Edit schedule to choose a start, an end and the days. It works while Tarn is closed and after a restart.',
+        'Turn on Schedule, then tap Edit schedule to choose a start, an end and the days. It works while Tarn is closed and after a restart.',
         'A night belongs to the day it starts, so Friday runs into Saturday morning.',
         'A change by hand holds until the schedule next starts or ends. With no schedule, it holds until you change it.',
       ],
