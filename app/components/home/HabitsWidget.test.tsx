@@ -136,6 +136,15 @@ describe('the water reminder hint', () => {
     expect(screen.getByText(/reminders set/)).toBeOnTheScreen();
   });
 
+  it('disappears after 12 s', async () => {
+    const { device } = await renderHome();
+    await pressButton('Log Water');
+
+    await runAndSettle(() => device.clock.advance(12_000));
+
+    expect(screen.queryByText(HINT_NAME)).toBeNull();
+  });
+
   it('appears only once', async () => {
     const { device } = await renderHome();
     await pressButton('Log Water');

@@ -12,6 +12,7 @@ import { CustomizeGestureArea } from './CustomizeGestureArea';
 import { FAVORITE_ROW_HEIGHT, FavoriteApps } from './FavoriteApps';
 import { FavoritesHint } from './FavoritesHint';
 import { HabitsWidget } from './HabitsWidget';
+import { WaterReminderHint } from './WaterReminderHint';
 import { WIDGET_CHROME_HEIGHT } from './WidgetCard';
 import { WIDGET_ROW_HEIGHT } from './widgetRow';
 
@@ -51,6 +52,7 @@ export function HomeBody({ isCompact }: { isCompact: boolean }): ReactElement {
       ) : (
         <FavoriteApps favorites={favorites} columnCount={favoriteColumnCount} />
       )}
+      <WaterReminderHint />
     </View>
   );
 }

@@ -8,7 +8,6 @@ import { BellButton } from '../bell/BellButton';
 import { CustomizeGestureArea } from './CustomizeGestureArea';
 import { HomeBody } from './HomeBody';
 import { HomeClock } from './HomeClock';
-import { WaterReminderHint } from './WaterReminderHint';
 
 /** Below this height the clock and the gaps shrink in favor of widget rows. */
 const MIN_REGULAR_HEIGHT = 700;
@@ -30,7 +29,6 @@ export function HomeContent({ bannerHeight = 0 }: { bannerHeight?: number }): Re
         <CustomizeGestureArea>
           <BellButton />
         </CustomizeGestureArea>
-        <WaterReminderHint />
       </View>
       <HomeBody isCompact={isCompact} />
     </View>
