@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { normalizeDigits } from '../../domain/common/digits';
 import { clampToRange, type IntegerRange } from '../../domain/common/integerRange';
 import { createThemedStyles } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';
@@ -38,7 +39,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const value = Number.parseFloat(text.replace(',', '.')) || 0;
+  const value = Number.parseFloat(normalizeDigits(text).replace(',', '.')) || 0;
   // A typed value between two steps moves to the adjacent step, so 8.5 becomes 8 or 9.
   const previousValue = (Math.ceil(value / step) - 1) * step;
   const nextValue = (Math.floor(value / step) + 1) * step;

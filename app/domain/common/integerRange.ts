@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeDigits } from './digits';
 
 /** Inclusive bounds. One constant feeds the stored schema, the form rule and the stepper. */
 export interface IntegerRange {
@@ -17,5 +18,6 @@ export function createIntegerSchema({ min, max }: IntegerRange, message: string)
 
 /** Returns the non-negative integer typed in `text`, or NaN, which every integer schema rejects. */
 export function parseIntegerText(text: string): number {
-  return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
+  const asciiText = normalizeDigits(text);
+  return /^\s*\d+\s*$/.test(asciiText) ? Number(asciiText) : NaN;
 }
