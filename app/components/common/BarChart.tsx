@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Rect } from 'react-native-svg';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { applyAlpha } from '../../theme/colorUtilities';
 import { useTheme } from '../../theme/theme';
@@ -112,17 +112,23 @@ export function BarChart({ bars, color, referenceLine, onPressBar }: BarChartPro
           )}
           {bars.map((bar, index) => {
             const top = getTop(bar.value ?? 0);
+            const shape = {
+              x: index * columnWidth + (columnWidth - barWidth) / 2,
+              y: top,
+              width: barWidth,
+              height: PLOT_HEIGHT - top,
+              rx: Math.min(RADII.bar, barWidth / 3, (PLOT_HEIGHT - top) / 2),
+            };
             return (
-              <Rect
-                key={bar.key}
-                x={index * columnWidth + (columnWidth - barWidth) / 2}
-                y={top}
-                width={barWidth}
-                height={PLOT_HEIGHT - top}
-                rx={Math.min(RADII.bar, barWidth / 3, (PLOT_HEIGHT - top) / 2)}
-                fill={bar.value ? color : colors.outline}
-                opacity={getBarOpacity(bar)}
-              />
+              <G key={bar.key}>
+                {/* Hides the reference line behind a translucent bar. */}
+                <Rect {...shape} fill={colors.card} />
+                <Rect
+                  {...shape}
+                  fill={bar.value ? color : colors.outline}
+                  opacity={getBarOpacity(bar)}
+                />
+              </G>
             );
           })}
         </Svg>

@@ -23,7 +23,7 @@ export const SCREEN_TIME_TOPIC: GuideTopic = {
       kind: 'bullets',
       items: [
         'Day has a bar for each hour, Week for each day, and Month for each week.',
-        'Tap a bar to see only the apps you used then.',
+        'Tap a bar to see only the apps you used then. The arrows move to the bars beside it.',
         'Time in Tarn itself is left out.',
         'A day that Android no longer remembers reads No data, and does not count toward your average.',
       ],
