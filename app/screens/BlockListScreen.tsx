@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BlockingOffNotice } from '../components/blocking/BlockingOffNotice';
 import { BlockListEmptyState } from '../components/blocking/BlockListEmptyState';
 import { BlockListRow } from '../components/blocking/BlockListRow';
+import { AppFlashList } from '../components/common/AppFlashList';
 import { CardSegment } from '../components/common/CardSegment';
 import { Header } from '../components/common/Header';
 import { Screen } from '../components/common/Screen';
@@ -30,13 +31,11 @@ export function BlockListScreen(): ReactElement {
       <View style={styles.search}>
         <SearchField label="Search apps" query={query} onChangeQuery={changeQuery} />
       </View>
-      <FlashList
+      <AppFlashList
         ref={listRef}
         data={matchingApps}
         keyExtractor={(app) => app.packageName}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <BlockListEmptyState status={status} onClearQuery={() => changeQuery('')} />

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { HiddenAppRow } from '../components/apps/HiddenAppRow';
+import { AppFlashList } from '../components/common/AppFlashList';
 import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { Header } from '../components/common/Header';
@@ -24,7 +24,7 @@ export function HiddenAppsScreen({ navigation }: ScreenProps<'HiddenApps'>): Rea
           action={{ label: 'Back to apps', variant: 'secondary', onPress: navigation.goBack }}
         />
       ) : (
-        <FlashList
+        <AppFlashList
           data={hiddenApps}
           keyExtractor={getAppKey}
           renderItem={({ item: app }) => <HiddenAppRow app={app} />}

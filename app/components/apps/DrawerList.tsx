@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ListedApp } from '../../domain/apps/appList';
@@ -7,6 +7,7 @@ import { getAppKey } from '../../domain/apps/installedApp';
 import type { Drawer } from '../../hooks/apps/useDrawer';
 import { useBlockedPackages } from '../../hooks/blocking/useBlockedPackages';
 import { SIZES, SPACING } from '../../theme/tokens';
+import { AppFlashList } from '../common/AppFlashList';
 import { SNACKBAR_CLEARANCE } from '../common/SnackbarHost';
 import { DrawerAppRow } from './DrawerAppRow';
 import { DrawerEmptyState } from './DrawerEmptyState';
@@ -36,7 +37,7 @@ export function DrawerList({ drawer, onOpenSheet }: DrawerListProps): ReactEleme
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <AppFlashList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => getAppKey(row.app)}
@@ -52,11 +53,7 @@ export function DrawerList({ drawer, onOpenSheet }: DrawerListProps): ReactEleme
         renderScrollComponent={DrawerScrollView}
         ListEmptyComponent={<DrawerEmptyState drawer={drawer} />}
         ListFooterComponent={<DrawerFooter drawer={drawer} />}
-        // Following the first visible row through a search would scroll past the best match.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
       {letters.length > 1 && <LetterIndex letters={letters} onSelect={scrollToLetter} />}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { HabitRow, HabitsOverview } from '../../domain/habits/habitsOverview';
 import type { OpenDaySheet } from '../../hooks/habits/useDaySheetTarget';
 import { SIZES } from '../../theme/tokens';
+import { AppFlashList } from '../common/AppFlashList';
 import { TOOLBAR_CLEARANCE } from '../common/FloatingToolbar';
 import { SNACKBAR_CLEARANCE } from '../common/SnackbarHost';
 import { HabitCard } from './HabitCard';
@@ -51,14 +51,11 @@ export function HabitList({ overview, isToday, onOpenSheet }: HabitListProps): R
   }
 
   return (
-    <FlashList
+    <AppFlashList
       data={items}
       keyExtractor={(item) => (item === TOGGLE_ITEM ? item : item.habit.id)}
       getItemType={(item) => (item === TOGGLE_ITEM ? item : 'habit')}
       renderItem={renderItem}
-      // Anchoring would scroll after a habit that changes group with the date, or is reordered.
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={hasSummary ? <HabitsSummaryCard summary={overview.summary} /> : null}
       ListFooterComponent={

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { Task } from '../../domain/tasks/task';
 import type { TaskGroups } from '../../domain/tasks/taskOrder';
 import { SIZES, SPACING } from '../../theme/tokens';
+import { AppFlashList } from '../common/AppFlashList';
 import { SNACKBAR_CLEARANCE } from '../common/SnackbarHost';
 import { DoneTasksHeader } from './DoneTasksHeader';
 import { TaskRow } from './TaskRow';
@@ -56,17 +57,13 @@ export function TaskList({ groups, revealedTaskId, onEdit }: TaskListProps): Rea
   }
 
   return (
-    <FlashList
+    <AppFlashList
       ref={listRef}
       data={items}
       keyExtractor={(item) => (isTask(item) ? item.id : item)}
       getItemType={(item) => (isTask(item) ? 'task' : item)}
       renderItem={renderItem}
-      // Anchoring would scroll after a task that moves to the other group.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         openTasks.length === 0 ? <TasksEmptyState hasDoneTasks={doneTasks.length > 0} /> : null

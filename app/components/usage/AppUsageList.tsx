@@ -1,14 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getSelectedSummary, type UsageSelection } from '../../domain/usage/usageSelection';
 import { useDisplayNames } from '../../hooks/usage/useDisplayNames';
 import { SIZES, SPACING } from '../../theme/tokens';
+import { AppFlashList } from '../common/AppFlashList';
 import { CardSegment } from '../common/CardSegment';
 import { AppUsageListFooter } from './AppUsageListFooter';
 import { AppUsageRow } from './AppUsageRow';
 import { COLLAPSED_ROW_COUNT } from './usageLayout';
-
-const RENDERED_VIEWPORT_COUNT = 5;
 
 interface AppUsageListProps {
   /** Undefined renders only `header` and `footer`. */
@@ -17,10 +16,7 @@ interface AppUsageListProps {
   footer: ReactNode;
 }
 
-/**
- * The screen's scroll container, because an expanded list can have hundreds of rows. It is not a
- * FlashList, which throws when a row reports its layout after the list was collapsed.
- */
+/** The screen's scroll container, because an expanded list can have hundreds of rows. */
 export function AppUsageList({ selection, header, footer }: AppUsageListProps): ReactElement {
   const displayNames = useDisplayNames();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,13 +24,11 @@ export function AppUsageList({ selection, header, footer }: AppUsageListProps): 
   const isExpandable = records.length > COLLAPSED_ROW_COUNT;
 
   return (
-    <FlatList
+    <AppFlashList
       data={isExpanded ? records : records.slice(0, COLLAPSED_ROW_COUNT)}
       keyExtractor={(record) => record.packageName}
-      windowSize={RENDERED_VIEWPORT_COUNT}
       // Clipping detaches the footer on Android, which would dismiss a sheet that it has open.
       removeClippedSubviews={false}
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={[styles.header, selection && styles.headerAboveRows]}>{header}</View>
