@@ -32,9 +32,10 @@ function describeStorageFailure(health: StorageHealth): string | undefined {
 
 /** Returns the most serious current storage or device failure, or null if there is none. */
 export function useFailureNotice(): FailureNotice | null {
-  const { database, syncHealth, retryFailures } = useRuntime();
+  const { dailySnapshot, database, syncHealth, retryFailures } = useRuntime();
   const storageHealth = useStore(database.health);
   const failedSyncId = useStore(syncHealth, (state) => state.failedSyncIds[0]);
+  const isSnapshotOffered = useStore(dailySnapshot, (state) => state.isOffered);
 
   const message =
     describeStorageFailure(storageHealth) ?? (failedSyncId && SYNC_FAILURE_MESSAGES[failedSyncId]);
@@ -43,7 +44,9 @@ export function useFailureNotice(): FailureNotice | null {
   }
   if (storageHealth.hasRecoveredValue) {
     return {
-      message: 'Some saved data was damaged. Tarn kept everything it could read.',
+      message: isSnapshotOffered
+        ? 'Some saved data was damaged. You can restore a safety copy in Settings.'
+        : 'Some saved data was damaged. Tarn kept everything it could read.',
       actionLabel: 'OK',
       onAction: () => database.health.setState({ hasRecoveredValue: false }),
     };

@@ -125,3 +125,11 @@ describe('grayscale before Android 15', () => {
     expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
   });
 });
+
+it('opens Home when setup is closed', async () => {
+  await launchAtStep('notifications');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Welcome home')).toBeOnTheScreen();
+});

@@ -11,6 +11,10 @@ export function OnboardingScreen(): ReactElement {
   const { changeSettings } = useRuntime().stores.settings;
   const stepId = useSettings((settings) => settings.onboardingStepId);
 
+  function finishOnboarding(): void {
+    changeSettings(FINISHED_ONBOARDING_SETTINGS);
+  }
+
   if (stepId === undefined) {
     return <WelcomeStep onStart={() => changeSettings({ onboardingStepId: FIRST_STEP_ID })} />;
   }
@@ -20,7 +24,8 @@ export function OnboardingScreen(): ReactElement {
       stepId={stepId}
       onChangeStep={(onboardingStepId) => changeSettings({ onboardingStepId })}
       onBackFromFirstStep={() => changeSettings({ onboardingStepId: undefined })}
-      onFinish={() => changeSettings(FINISHED_ONBOARDING_SETTINGS)}
+      onFinish={finishOnboarding}
+      onClose={finishOnboarding}
     />
   );
 }

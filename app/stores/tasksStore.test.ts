@@ -53,7 +53,7 @@ describe('addTask', () => {
     device.keyValueStorage.failNextRead('tasks');
     const { stores } = await startRuntime(device);
 
-    const result = stores.tasks.addTask({ title: 'Call Sam', dueDate: null });
+    const result = stores.tasks.addTask({ title: 'Buy stamps', dueDate: null });
 
     expect(result.message).toBe('Tarn couldn’t read your tasks, so nothing was changed.');
   });

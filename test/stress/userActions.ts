@@ -2,7 +2,7 @@ import { FOCUS_NOTIFICATION_ID } from '../../app/domain/focus/focusNotifications
 import { TEST_APPS } from '../fixtures/apps';
 import { type Action, recordChange, type Simulation } from './simulation';
 
-const TEXTS = ['Buy stamps', 'Call Zoë', '"\\u0000"', 'Почта \ufffd', '📚'];
+const TEXTS = ['Buy stamps', 'Book the café', '"\\u0000"', 'Почта \ufffd', '📚'];
 
 function addTask(simulation: Simulation): void {
   const title = simulation.pickItem(TEXTS);

@@ -12,7 +12,7 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconBadge } from '../common/IconBadge';
 import { DataActionSheet } from './DataActionSheet';
 
-/** Renders nothing unless storage was found empty and a snapshot exists. */
+/** Renders nothing unless storage was found empty or damaged, and a snapshot exists. */
 export function SnapshotOffer(): ReactElement | null {
   const { dailySnapshot } = useRuntime();
   const isOffered = useStore(dailySnapshot, (state) => state.isOffered);
@@ -33,7 +33,7 @@ export function SnapshotOffer(): ReactElement | null {
               Get your data back
             </AppText>
             <AppText variant="small" colorRole="secondaryText">
-              Tarn found its storage empty, but it kept a safety copy on this phone.
+              Some of your data was lost or damaged, but Tarn kept a safety copy on this phone.
             </AppText>
           </View>
         </View>

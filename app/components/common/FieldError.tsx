@@ -11,7 +11,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   return (
     <AppText
       role="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="smallStrong"
       colorRole="error"
       style={styles.error}

@@ -23,7 +23,7 @@ export function AccentPicker(): ReactElement {
         ))}
       </OptionGrid>
       <AccentSliders color={color} onPick={pickColor} />
-      <AppText aria-live="polite" variant="small" colorRole="secondaryText">
+      <AppText accessibilityLiveRegion="polite" variant="small" colorRole="secondaryText">
         {statusText}
       </AppText>
       <TextField

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { HabitsSummary } from '../../domain/habits/habitsOverview';
-import { type DateKey, toDayIndex } from '../../domain/time/calendar';
-import { getYear } from '../../domain/time/year';
+import { type DateKey, getYear, toDayIndex } from '../../domain/time/calendar';
 import { useIsDayUnavailable } from '../../hooks/habits/useLogFailure';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';

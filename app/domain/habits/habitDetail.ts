@@ -4,11 +4,11 @@ import {
   DAYS_PER_WEEK,
   getDateInMonth,
   getWeekStart,
+  getYear,
   type MonthKey,
   toDayIndex,
   type Weekday,
 } from '../time/calendar';
-import { getYear } from '../time/year';
 import type { Habit } from './habit';
 import { getHabitDay, type HabitDay, listHabitDays } from './habitDay';
 import type { LogsByMonth } from './habitLog';

@@ -65,6 +65,10 @@ export function listWeekdays(firstWeekday: Weekday): Weekday[] {
   return ALL_WEEKDAYS.map((offset) => (firstWeekday + offset) % DAYS_PER_WEEK);
 }
 
+export function getYear(date: DateKey | MonthKey): number {
+  return Number(date.slice(0, 4));
+}
+
 export function getMonthKey(date: DateKey): MonthKey {
   return date.slice(0, 7);
 }
@@ -78,7 +82,7 @@ export function getDateInMonth(month: MonthKey, dayOfMonth: number): DateKey {
 }
 
 export function addMonths(month: MonthKey, monthCount: number): MonthKey {
-  const year = Number(month.slice(0, 4));
+  const year = getYear(month);
   const monthIndex = year * MONTHS_PER_YEAR + Number(month.slice(5)) - 1 + monthCount;
   return `${Math.floor(monthIndex / MONTHS_PER_YEAR)}-${padToTwoDigits((monthIndex % MONTHS_PER_YEAR) + 1)}`;
 }

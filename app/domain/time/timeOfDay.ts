@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type DateKey, getDayOfMonth, padToTwoDigits } from './calendar';
+import { type DateKey, getDayOfMonth, getYear, padToTwoDigits } from './calendar';
 
 /** A wall-clock time as 24-hour `HH:mm`. Times sort chronologically as strings. */
 export type TimeOfDay = string;
@@ -31,7 +31,7 @@ export function getLocalTime(epochMs: number): TimeOfDay {
  * forward by the gap, and a time that occurs twice resolves to its first occurrence.
  */
 export function toEpochMs(date: DateKey, time: TimeOfDay): number {
-  const year = Number(date.slice(0, 4));
+  const year = getYear(date);
   const monthIndex = Number(date.slice(5, 7)) - 1;
   return new Date(year, monthIndex, getDayOfMonth(date), 0, toMinuteOfDay(time)).getTime();
 }

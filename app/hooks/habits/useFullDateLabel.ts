@@ -1,5 +1,4 @@
-import { addDays, type DateKey } from '../../domain/time/calendar';
-import { getYear } from '../../domain/time/year';
+import { addDays, type DateKey, getYear } from '../../domain/time/calendar';
 import { useLocale } from '../useLocale';
 import { useToday } from '../useSystemState';
 

@@ -30,7 +30,7 @@ export function MonthCalendarCard({
         <AppText
           adjustsFontSizeToFit
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="section"
           numberOfLines={1}
           style={styles.column}

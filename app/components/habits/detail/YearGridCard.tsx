@@ -25,7 +25,7 @@ export function YearGridCard({ habit, pastYear, color }: YearGridCardProps): Rea
     <Card style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" aria-live="polite" variant="section">
+          <AppText role="heading" accessibilityLiveRegion="polite" variant="section">
             {title}
           </AppText>
           <AppText variant="small" colorRole="secondaryText">

@@ -47,7 +47,7 @@ export function GlassSizeCard({
     </View>
   );
   const dailyVolume = (
-    <AppText variant="section" aria-live="polite">
+    <AppText variant="section" accessibilityLiveRegion="polite">
       {dailyVolumeMl === null ? '–' : formatVolume(dailyVolumeMl, glassSize.unit, formatNumber)}
     </AppText>
   );
