@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { DeviceLocale } from '../domain/common/deviceLocale';
+import { applyHourFormat, type DeviceLocale } from '../domain/common/deviceLocale';
 import { createFormatters, type Formatters } from '../domain/common/formatters';
 import { resolveVolumeUnit } from '../domain/habits/volume';
 import type { VolumeUnit } from '../domain/settings/settings';
@@ -21,7 +21,7 @@ export function useResolvedLocale(): AppLocale {
   const volumeUnit = useSettings((settings) => settings.volumeUnit);
 
   return useMemo(() => {
-    const locale = { ...deviceLocale, uses24HourClock: use24h ?? deviceLocale.uses24HourClock };
+    const locale = applyHourFormat(deviceLocale, use24h);
     return {
       ...locale,
       ...createFormatters(locale),

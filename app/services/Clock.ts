@@ -1,3 +1,4 @@
+import { type DateKey, getLocalDate } from '../domain/time/calendar';
 import type { Unsubscribe } from './subscription';
 
 export interface Clock {
@@ -8,4 +9,9 @@ export interface Clock {
   subscribeToTimeChange(listener: () => void): Unsubscribe;
   /** Hermes caches the zone at start, so once this is true `Date` is wrong until a reload. */
   hasTimeZoneChanged(): boolean;
+}
+
+/** Returns the current date in the device's time zone. */
+export function getToday(clock: Clock): DateKey {
+  return getLocalDate(clock.getNowMs());
 }

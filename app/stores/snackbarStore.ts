@@ -3,7 +3,7 @@ import type { Clock } from '../services/Clock';
 import type { Unsubscribe } from '../services/subscription';
 import type { ReadonlyStore } from './collectionStore';
 
-const SNACKBAR_DURATION_MS = 5000;
+export const SNACKBAR_DURATION_MS = 5000;
 
 export interface SnackbarMessage {
   text: string;

@@ -8,8 +8,7 @@ import type { Clock } from '../services/Clock';
 import { TASKS_COLLECTION } from '../storage/collections';
 import type { Database } from '../storage/database';
 import { type CollectionStore, createCollectionStore } from './collectionStore';
-
-const UNDO_TIMEOUT_MS = 5000;
+import { SNACKBAR_DURATION_MS } from './snackbarStore';
 
 /** The result of an action that changed nothing. `message` is written for the user. */
 interface TaskRefusal {
@@ -91,7 +90,7 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
 
   function deleteTasks(predicate: (task: Task) => boolean): number {
     const nowMs = clock.getNowMs();
-    const isSameSeries = Math.abs(nowMs - lastDeletionMs) < UNDO_TIMEOUT_MS;
+    const isSameSeries = Math.abs(nowMs - lastDeletionMs) < SNACKBAR_DURATION_MS;
     deletedTasks = listDeletedTasks(getTasks(), predicate).concat(isSameSeries ? deletedTasks : []);
     lastDeletionMs = nowMs;
     store.update((tasks) => tasks.filter((task) => !predicate(task)));

@@ -2,6 +2,7 @@ import type { HabitFields } from '../../app/domain/habits/habitEdits';
 import { WATER_HABIT_ID } from '../../app/domain/habits/waterHabit';
 import { addDays, getLocalDate, getMonthKey } from '../../app/domain/time/calendar';
 import { MS_PER_HOUR, MS_PER_MINUTE, toMinuteOfDay } from '../../app/domain/time/timeOfDay';
+import { getToday } from '../../app/services/Clock';
 import { type Action, drainMicrotasks, recordChange, type Simulation } from './simulation';
 import type { ModelHabit } from './userData';
 
@@ -94,7 +95,7 @@ async function tapReminderButton(simulation: Simulation): Promise<void> {
   const deliveryKey = `${reminder.id}@${reminder.deliveredAtMs}`;
   const { habitsById, countedDeliveryKeys } = simulation.expectedData;
   const habit = habitsById[reminder.payload.habitId];
-  const isFutureDate = date > getLocalDate(clock.getNowMs());
+  const isFutureDate = date > getToday(clock);
   if (habit === undefined || isFutureDate || countedDeliveryKeys.includes(deliveryKey)) {
     return;
   }

@@ -8,3 +8,8 @@ export interface DeviceLocale {
   uses24HourClock: boolean;
   usesMetricUnits: boolean;
 }
+
+/** Applies the user's 12- or 24-hour setting. A `use24h` of null keeps the phone's. */
+export function applyHourFormat(locale: DeviceLocale, use24h: boolean | null): DeviceLocale {
+  return { ...locale, uses24HourClock: use24h ?? locale.uses24HourClock };
+}

@@ -1,6 +1,7 @@
 import type { Formatters } from '../common/formatters';
 import { selectPlural } from '../common/text';
 import { type DateKey, getLocalDate, padToTwoDigits } from '../time/calendar';
+import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '../time/timeOfDay';
 import type { FocusConfig } from './focusConfig';
 import {
   getCycleNumber,
@@ -10,9 +11,6 @@ import {
   type PhasePosition,
 } from './focusPhases';
 import type { ActiveSession, FocusPhase } from './focusSession';
-
-export const MS_PER_SECOND = 1000;
-const SECONDS_PER_MINUTE = 60;
 
 export const PHASE_NAMES: Record<FocusPhase, string> = {
   work: 'Work',

@@ -1,5 +1,5 @@
 import type { Formatters } from '../common/formatters';
-import { type DateKey, DAYS_PER_WEEK, toDayIndex } from '../time/calendar';
+import { type DateKey, DAYS_PER_WEEK, getYear, toDayIndex } from '../time/calendar';
 import type { Task } from './task';
 
 /** Returns text such as "Today", "Saturday" within a week, "Mar 5", or the date with its year. */
@@ -8,7 +8,7 @@ export function formatDueDate(dueDate: DateKey, today: DateKey, formatters: Form
   if (dayOffset >= 0 && dayOffset < DAYS_PER_WEEK) {
     return formatters.formatRelativeDate(dueDate, today, 'weekday');
   }
-  const isSameYear = dueDate.slice(0, 4) === today.slice(0, 4);
+  const isSameYear = getYear(dueDate) === getYear(today);
   return formatters.formatRelativeDate(
     dueDate,
     today,

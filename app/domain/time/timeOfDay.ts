@@ -4,9 +4,11 @@ import { type DateKey, getDayOfMonth, getYear, padToTwoDigits } from './calendar
 /** A wall-clock time as 24-hour `HH:mm`. Times sort chronologically as strings. */
 export type TimeOfDay = string;
 
-export const MS_PER_MINUTE = 60_000;
+export const SECONDS_PER_MINUTE = 60;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = MS_PER_SECOND * SECONDS_PER_MINUTE;
 export const MS_PER_HOUR = MS_PER_MINUTE * MINUTES_PER_HOUR;
 
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);

@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { getRemainingMs, isSessionActive } from '../../domain/focus/focusSession';
-import { formatCountdown, MS_PER_SECOND } from '../../domain/focus/focusText';
+import { formatCountdown } from '../../domain/focus/focusText';
+import { MS_PER_SECOND } from '../../domain/time/timeOfDay';
 import { useRuntime } from '../../runtime/runtimeContext';
 import type { Unsubscribe } from '../../services/subscription';
 import { useIsScreenVisible } from '../useSystemState';

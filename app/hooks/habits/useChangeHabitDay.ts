@@ -2,8 +2,9 @@ import { useCallback } from 'react';
 import type { DayChange } from '../../domain/habits/dayChange';
 import type { Habit } from '../../domain/habits/habit';
 import { describeDayChange } from '../../domain/habits/habitDayText';
-import { type DateKey, getLocalDate } from '../../domain/time/calendar';
+import type { DateKey } from '../../domain/time/calendar';
 import { useRuntime } from '../../runtime/runtimeContext';
+import { getToday } from '../../services/Clock';
 import type { DayChangeResult } from '../../stores/habits/habitDayActions';
 import { useLocale } from '../useLocale';
 
@@ -18,7 +19,7 @@ export function useChangeHabitDay(): ChangeHabitDay {
   return useCallback(
     async (habit, change, date) => {
       const { habitActions, snackbar } = stores;
-      const today = getLocalDate(services.clock.getNowMs());
+      const today = getToday(services.clock);
       const result = await habitActions.changeDay(habit.id, change, date);
       if (!result.isApplied) {
         snackbar.showMessage({ text: result.message });

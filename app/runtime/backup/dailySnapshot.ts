@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_SNAPSHOT_RECORD } from '../../domain/backup/snapshotRecord';
-import { type DateKey, getLocalDate } from '../../domain/time/calendar';
+import type { DateKey } from '../../domain/time/calendar';
+import { getToday } from '../../services/Clock';
 import { serializeBackup } from '../../storage/backupFormat';
 import { SNAPSHOT_RECORD_COLLECTION } from '../../storage/collections';
 import type { ReadonlyStore } from '../../stores/collectionStore';
@@ -81,7 +82,7 @@ export function startDailySnapshot(
   /** Resolves to false if a snapshot is due but some key has not loaded. */
   async function saveSnapshot(): Promise<boolean> {
     await refreshOffer();
-    const today = getLocalDate(clock.getNowMs());
+    const today = getToday(clock);
     if (!isSnapshotDue(today)) {
       return true;
     }
@@ -96,7 +97,7 @@ export function startDailySnapshot(
 
   function showDailyWarning(): void {
     const { isOffered, hasFailed } = store.getState();
-    const today = getLocalDate(clock.getNowMs());
+    const today = getToday(clock);
     const { onboardingDone } = stores.settings.getState().data;
     if ((isOffered || hasFailed) && onboardingDone && today !== lastWarningDate) {
       lastWarningDate = today;

@@ -5,6 +5,7 @@ import {
 } from '../../domain/backup/backupRefusal';
 import { createHistoryCsv } from '../../domain/backup/historyCsv';
 import { getLocalDate } from '../../domain/time/calendar';
+import { getToday } from '../../services/Clock';
 import type { Files, TextDocument } from '../../services/Files';
 import { BACKUP_COLLECTIONS, type BackupData, serializeBackup } from '../../storage/backupFormat';
 import { exceedsByteLimit } from '../../storage/byteLimit';
@@ -72,7 +73,7 @@ export async function exportHabitHistory({
   if (status !== 'ready' || historyStatus !== 'ready') {
     return createBackupRefusal('dataNotLoaded');
   }
-  const today = getLocalDate(services.clock.getNowMs());
+  const today = getToday(services.clock);
   return saveDocument(services.files, {
     name: `tarn-habits-${today}.csv`,
     mimeType: 'text/csv',

@@ -1,3 +1,4 @@
+import { applyHourFormat } from '../../domain/common/deviceLocale';
 import { createFormatters } from '../../domain/common/formatters';
 import { createAlertPayload, createProgressPayload } from '../../domain/focus/focusNotifications';
 import type { FocusSession } from '../../domain/focus/focusSession';
@@ -17,8 +18,8 @@ export function createFocusAlarmSync({ services, stores }: RuntimeDependencies):
 
   function formatTime(time: TimeOfDay): string {
     const { locale } = stores.system.getState();
-    const uses24HourClock = stores.settings.getState().data.use24h ?? locale.uses24HourClock;
-    return createFormatters({ ...locale, uses24HourClock }).formatTime(time);
+    const { use24h } = stores.settings.getState().data;
+    return createFormatters(applyHourFormat(locale, use24h)).formatTime(time);
   }
 
   async function applySession(session: FocusSession): Promise<void> {

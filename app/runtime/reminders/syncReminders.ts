@@ -5,7 +5,8 @@ import {
   isReminderObsolete,
   type ReminderPolicy,
 } from '../../domain/reminders/reminderPolicy';
-import { addDays, type DateKey, getLocalDate, getMonthKey } from '../../domain/time/calendar';
+import { addDays, type DateKey, getMonthKey } from '../../domain/time/calendar';
+import { getToday } from '../../services/Clock';
 import type { Notifier } from '../../services/Notifier';
 import type { Unsubscribe } from '../../services/subscription';
 import type { RuntimeDependencies } from '../runtimeDependencies';
@@ -58,7 +59,7 @@ export function createRemindersSync({ services, stores }: RuntimeDependencies): 
   }
 
   async function syncReminders(): Promise<void> {
-    const today = getLocalDate(clock.getNowMs());
+    const today = getToday(clock);
     await stores.habitLogs.loadMonth(getMonthKey(addDays(today, -1)));
     const didLoadToday = await stores.habitLogs.loadMonth(getMonthKey(today));
     const { data: habits, status } = stores.habits.getState();

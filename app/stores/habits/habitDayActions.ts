@@ -5,7 +5,8 @@ import { getHabitDay, type HabitDay } from '../../domain/habits/habitDay';
 import { replaceHabit } from '../../domain/habits/habitEdits';
 import { createRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
 import { moveStartDateBack } from '../../domain/habits/habitRevisions';
-import { type DateKey, getLocalDate, getMonthKey } from '../../domain/time/calendar';
+import { type DateKey, getMonthKey } from '../../domain/time/calendar';
+import { getToday } from '../../services/Clock';
 import type { HabitActionDependencies } from './habitActionDependencies';
 import { runWithHabit } from './runWithHabit';
 
@@ -39,12 +40,8 @@ export interface HabitDayActions {
 export function createHabitDayActions(dependencies: HabitActionDependencies): HabitDayActions {
   const { database, clock, habits, habitLogs } = dependencies;
 
-  function getToday(): DateKey {
-    return getLocalDate(clock.getNowMs());
-  }
-
   function readDay(habit: Habit, date: DateKey): HabitDay {
-    return getHabitDay(habit, habitLogs.getState().logsByMonth, date, getToday());
+    return getHabitDay(habit, habitLogs.getState().logsByMonth, date, getToday(clock));
   }
 
   function writeEntry(habit: Habit, date: DateKey, entry: DayEntry): HabitDay {
@@ -90,7 +87,7 @@ export function createHabitDayActions(dependencies: HabitActionDependencies): Ha
   async function changeDay(
     habitId: string,
     change: DayChange,
-    date = getToday(),
+    date = getToday(clock),
   ): Promise<DayChangeResult> {
     await habitLogs.loadMonth(getMonthKey(date));
     return changeLoadedDay(habitId, change, date);

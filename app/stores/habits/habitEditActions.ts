@@ -11,8 +11,9 @@ import {
 import { createRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
 import { reviseHabit } from '../../domain/habits/habitRevisions';
 import { mergeReminderTimes } from '../../domain/habits/reminderTimes';
-import { type DateKey, getLocalDate } from '../../domain/time/calendar';
+import type { DateKey } from '../../domain/time/calendar';
 import type { TimeOfDay } from '../../domain/time/timeOfDay';
+import { getToday } from '../../services/Clock';
 import type { HabitActionDependencies } from './habitActionDependencies';
 import { runWithHabit } from './runWithHabit';
 
@@ -50,7 +51,7 @@ export function createHabitEditActions(dependencies: HabitActionDependencies): H
     transform: (habit: Habit, today: DateKey) => Habit,
   ): HabitEditResult {
     return runWithHabit(habits, habitId, (habit) => {
-      const nextHabit = transform(habit, getLocalDate(clock.getNowMs()));
+      const nextHabit = transform(habit, getToday(clock));
       return saveHabits(replaceHabit(habits.getState().data, nextHabit), habitId);
     });
   }

@@ -1,7 +1,6 @@
+import { SNACKBAR_DURATION_MS } from '../../../app/stores/snackbarStore';
 import { downloadBackup, pickBackupFile } from '../backupPage';
 import { test } from '../phone';
-
-const SNACKBAR_DURATION_MS = 5000;
 
 test('backup, restore, reset and the snapshot offer', async ({ page, phone }) => {
   await phone.openScenario('sampleData');

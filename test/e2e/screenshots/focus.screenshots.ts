@@ -1,6 +1,5 @@
+import { MS_PER_MINUTE } from '../../../app/domain/time/timeOfDay';
 import { test } from '../phone';
-
-const MS_PER_MINUTE = 60_000;
 
 test('focus session', async ({ phone }) => {
   await phone.openScenario('sampleData');

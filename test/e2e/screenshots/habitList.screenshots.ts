@@ -1,6 +1,5 @@
+import { SNACKBAR_DURATION_MS } from '../../../app/stores/snackbarStore';
 import { test } from '../phone';
-
-const SNACKBAR_DURATION_MS = 5000;
 
 test('a new user', async ({ phone, page }) => {
   await phone.openScenario('noUserData');

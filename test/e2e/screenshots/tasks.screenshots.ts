@@ -1,7 +1,8 @@
+import { MS_PER_MINUTE } from '../../../app/domain/time/timeOfDay';
 import { test } from '../phone';
 
 const BELL_LABEL = /needs? attention$/;
-const WORK_DURATION_MS = 25 * 60_000;
+const WORK_DURATION_MS = 25 * MS_PER_MINUTE;
 
 test('tasks and bell with sample data', async ({ phone, page }) => {
   await phone.openScenario('sampleData');

@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR, toMinuteOfDay } from '../../time/timeOfDay';
+import { MINUTES_PER_DAY, toMinuteOfDay } from '../../time/timeOfDay';
 
 /** Tarn has no location permission, so the sun rises and sets at the same local time every day. */
 export const SUNRISE_MINUTE = toMinuteOfDay('06:30');
@@ -7,7 +7,7 @@ export const SUNSET_MINUTE = toMinuteOfDay('19:00');
 export const TRANSITION_MINUTES = 90;
 
 const DAYTIME_MINUTES = SUNSET_MINUTE - SUNRISE_MINUTE;
-const NIGHTTIME_MINUTES = 24 * MINUTES_PER_HOUR - DAYTIME_MINUTES;
+const NIGHTTIME_MINUTES = MINUTES_PER_DAY - DAYTIME_MINUTES;
 
 export type DayPhase = 'night' | 'twilight' | 'goldenHour' | 'day';
 
