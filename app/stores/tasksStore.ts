@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ActionResult, Refusal } from '../domain/common/actionResult';
 import { createId } from '../domain/common/id';
 import { EMPTY_TASK_DRAFT, type Task, type TaskDraft, taskSchema } from '../domain/tasks/task';
 import { type DeletedTask, listDeletedTasks, restoreTasks } from '../domain/tasks/taskDeletion';
@@ -10,15 +11,7 @@ import type { Database } from '../storage/database';
 import { type CollectionStore, createCollectionStore } from './collectionStore';
 import { SNACKBAR_DURATION_MS } from './snackbarStore';
 
-/** The result of an action that changed nothing. `message` is written for the user. */
-interface TaskRefusal {
-  isApplied: false;
-  message: string;
-}
-
-export type TaskResult<Details = unknown> = ({ isApplied: true } & Details) | TaskRefusal;
-
-const STORAGE_REFUSAL: TaskRefusal = {
+const STORAGE_REFUSAL: Refusal = {
   isApplied: false,
   message: 'Tarn couldn’t read your tasks, so nothing was changed.',
 };
@@ -26,13 +19,13 @@ const STORAGE_REFUSAL: TaskRefusal = {
 export interface TasksStore extends CollectionStore<Task[]> {
   /** The add field's unsaved input, in memory only, so that leaving the screen keeps it. */
   newTaskDraft: StoreApi<TaskDraft>;
-  addTask(draft: TaskDraft): TaskResult<{ taskId: string }>;
-  editTask(taskId: string, draft: TaskDraft): TaskResult;
+  addTask(draft: TaskDraft): ActionResult<{ taskId: string }>;
+  editTask(taskId: string, draft: TaskDraft): ActionResult;
   setTaskDone(taskId: string, isDone: boolean): void;
   /** Stores the deletion at once. Returns how many tasks `undoDeletions` would now restore. */
   deleteTasks(predicate: (task: Task) => boolean): number;
   /** Restores the latest series of deletions that were each under 5 s apart. */
-  undoDeletions(): TaskResult;
+  undoDeletions(): ActionResult;
   clearUndoHistory(): void;
 }
 
@@ -51,7 +44,7 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
   }
 
   /** `limitHint` follows the message of an exceeded limit. */
-  function saveWithinLimits(tasks: Task[], limitHint: string): TaskResult {
+  function saveWithinLimits(tasks: Task[], limitHint: string): ActionResult {
     const limitMessage = getExceededLimitMessage(tasks);
     if (limitMessage !== null) {
       return { isApplied: false, message: `${limitMessage} ${limitHint}` };
@@ -59,7 +52,10 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
     return store.update(() => tasks) ? { isApplied: true } : STORAGE_REFUSAL;
   }
 
-  function saveDraft(draft: TaskDraft, buildTasks: (validDraft: TaskDraft) => Task[]): TaskResult {
+  function saveDraft(
+    draft: TaskDraft,
+    buildTasks: (validDraft: TaskDraft) => Task[],
+  ): ActionResult {
     const title = taskSchema.shape.title.safeParse(draft.title);
     if (!title.success) {
       const message = title.error.issues.map((issue) => issue.message).join(' ');
@@ -69,7 +65,7 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
     return saveWithinLimits(tasks, 'Delete some to make room.');
   }
 
-  function addTask(draft: TaskDraft): TaskResult<{ taskId: string }> {
+  function addTask(draft: TaskDraft): ActionResult<{ taskId: string }> {
     const taskId = createId();
     const createdAt = toTimestamp(clock.getNowMs());
     const result = saveDraft(draft, (validDraft) => [
@@ -79,7 +75,7 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
     return result.isApplied ? { ...result, taskId } : result;
   }
 
-  function editTask(taskId: string, draft: TaskDraft): TaskResult {
+  function editTask(taskId: string, draft: TaskDraft): ActionResult {
     return saveDraft(draft, (validDraft) => applyChanges(taskId, validDraft));
   }
 
@@ -101,7 +97,7 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
     deletedTasks = [];
   }
 
-  function undoDeletions(): TaskResult {
+  function undoDeletions(): ActionResult {
     const tasks = restoreTasks(getTasks(), deletedTasks);
     clearUndoHistory();
     return saveWithinLimits(tasks, 'Nothing was restored.');

@@ -40,7 +40,7 @@ function deleteTask(simulation: Simulation): void {
 function hideApp(simulation: Simulation): void {
   const { packageName } = simulation.pickItem(TEST_APPS);
   const result = simulation.runtime.stores.appActions.hidePackage(packageName);
-  recordChange(simulation, result === 'applied', (data) => {
+  recordChange(simulation, result.isApplied, (data) => {
     data.hiddenPackages = [...new Set([...data.hiddenPackages, packageName])].sort();
   });
 }
@@ -48,7 +48,7 @@ function hideApp(simulation: Simulation): void {
 function unhideApp(simulation: Simulation): void {
   const { packageName } = simulation.pickItem(TEST_APPS);
   const result = simulation.runtime.stores.appActions.unhidePackage(packageName);
-  recordChange(simulation, result === 'applied', (data) => {
+  recordChange(simulation, result.isApplied, (data) => {
     data.hiddenPackages = data.hiddenPackages.filter((name) => name !== packageName);
   });
 }
@@ -57,7 +57,7 @@ function renameApp(simulation: Simulation): void {
   const app = simulation.pickItem(TEST_APPS);
   const label = simulation.pickItem(TEXTS);
   const result = simulation.runtime.stores.appActions.renameApp(app, label);
-  recordChange(simulation, result === 'applied', ({ labelsByPackage }) => {
+  recordChange(simulation, result.isApplied, ({ labelsByPackage }) => {
     labelsByPackage[app.packageName] = label;
   });
 }

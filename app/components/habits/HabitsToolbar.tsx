@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_HABIT_COUNT } from '../../domain/habits/habit';
-import { createRefusal } from '../../domain/habits/habitRefusal';
+import { createHabitRefusal } from '../../domain/habits/habitRefusal';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -17,7 +17,7 @@ export function HabitsToolbar(): ReactElement {
 
   function openEditor(): void {
     if (habitCount >= MAX_HABIT_COUNT) {
-      snackbar.showMessage({ text: createRefusal('habitLimit').message });
+      snackbar.showMessage({ text: createHabitRefusal('habitLimit').message });
     } else {
       navigation.navigate('HabitEditor');
     }

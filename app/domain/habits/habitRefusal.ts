@@ -1,3 +1,4 @@
+import type { Refusal } from '../common/actionResult';
 import { MAX_HABIT_COUNT, MAX_TOTAL_REMINDERS, REMINDER_LIMIT_MESSAGE } from './habit';
 
 const MESSAGES_BY_REASON = {
@@ -13,13 +14,10 @@ const MESSAGES_BY_REASON = {
 
 export type HabitRefusalReason = keyof typeof MESSAGES_BY_REASON;
 
-/** The result of a habit action that changed nothing. `message` is written for the user. */
-export interface HabitRefusal {
-  isApplied: false;
+export interface HabitRefusal extends Refusal {
   reason: HabitRefusalReason;
-  message: string;
 }
 
-export function createRefusal(reason: HabitRefusalReason): HabitRefusal {
+export function createHabitRefusal(reason: HabitRefusalReason): HabitRefusal {
   return { isApplied: false, reason, message: MESSAGES_BY_REASON[reason] };
 }

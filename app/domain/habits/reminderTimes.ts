@@ -14,7 +14,7 @@ import {
 import { type Habit, MAX_REMINDERS_PER_HABIT, MAX_TOTAL_REMINDERS } from './habit';
 import { type HabitDay, isDayUnfinished } from './habitDay';
 import { countReminders } from './habitEdits';
-import { createRefusal } from './habitRefusal';
+import { createHabitRefusal } from './habitRefusal';
 
 const ROUNDING_STEP_MINUTES = 5;
 
@@ -104,10 +104,10 @@ export function findReminderLimitMessage(
   otherHabits: Habit[],
 ): string | null {
   if (reminderCount > MAX_REMINDERS_PER_HABIT) {
-    return createRefusal('habitReminderLimit').message;
+    return createHabitRefusal('habitReminderLimit').message;
   }
   const totalCount = countReminders(otherHabits) + reminderCount;
-  return totalCount > MAX_TOTAL_REMINDERS ? createRefusal('totalReminderLimit').message : null;
+  return totalCount > MAX_TOTAL_REMINDERS ? createHabitRefusal('totalReminderLimit').message : null;
 }
 
 /** The times that "Remind me through the day" gives water. */

@@ -1,13 +1,7 @@
 import type { ListedApp } from '../../domain/apps/appList';
-import { MAX_FAVORITE_COUNT } from '../../domain/apps/favoriteApps';
+import type { ActionResult } from '../../domain/common/actionResult';
 import { useRuntime } from '../../runtime/runtimeContext';
-import type { AppEditResult } from '../../stores/apps/appPreferenceActions';
 import type { SnackbarMessage } from '../../stores/snackbarStore';
-
-const REFUSAL_MESSAGES = {
-  notLoaded: 'Tarn couldn’t read your app settings, so nothing was changed.',
-  favoriteLimit: `Home has room for ${MAX_FAVORITE_COUNT} apps. Remove one first.`,
-};
 
 interface AppActions {
   hideApp(): void;
@@ -26,12 +20,12 @@ export function useAppActions(app: ListedApp): AppActions {
   const { appActions, snackbar } = stores;
   const { displayName, packageName } = app;
 
-  function reportResult(result: AppEditResult, confirmation?: SnackbarMessage): boolean {
-    const message = result === 'applied' ? confirmation : { text: REFUSAL_MESSAGES[result] };
+  function reportResult(result: ActionResult, confirmation?: SnackbarMessage): boolean {
+    const message = result.isApplied ? confirmation : { text: result.message };
     if (message) {
       snackbar.showMessage(message);
     }
-    return result === 'applied';
+    return result.isApplied;
   }
 
   function openAppInfo(): void {

@@ -25,7 +25,7 @@ const CLEANUP_FAILURE_MESSAGES = {
 
 export type DataActionId = keyof typeof REFUSAL_TITLES;
 
-type ActionResult = ExportResult | ReadResult | ReplaceResult;
+type DataActionResult = ExportResult | ReadResult | ReplaceResult;
 
 type DataSheet =
   | { type: 'restore'; backup: Backup }
@@ -54,7 +54,7 @@ export function useDataActions(onRestored?: () => void): DataActions {
   const [runningActionId, setRunningActionId] = useState<DataActionId | null>(null);
   const isRunningRef = useRef(false);
 
-  function showResult(actionId: DataActionId, result: ActionResult): void {
+  function showResult(actionId: DataActionId, result: DataActionResult): void {
     if (result.status === 'refused') {
       setSheet({ type: 'refusal', title: REFUSAL_TITLES[actionId], message: result.message });
     } else if (result.status === 'valid') {
@@ -69,7 +69,7 @@ export function useDataActions(onRestored?: () => void): DataActions {
 
   async function runAction(
     actionId: DataActionId,
-    action: () => Promise<ActionResult>,
+    action: () => Promise<DataActionResult>,
   ): Promise<void> {
     if (isRunningRef.current) {
       return;

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Habit } from '../../domain/habits/habit';
-import { createRefusal } from '../../domain/habits/habitRefusal';
+import { createHabitRefusal } from '../../domain/habits/habitRefusal';
 import type { DateKey } from '../../domain/time/calendar';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { isDayUnavailable } from './useLogFailure';
@@ -25,7 +25,7 @@ export function useDaySheetTarget(): DaySheetTarget {
   const openDaySheet = useCallback<OpenDaySheet>(
     (habitId, date) => {
       if (isDayUnavailable(stores.habitLogs.getState(), date)) {
-        stores.snackbar.showMessage({ text: createRefusal('storageUnavailable').message });
+        stores.snackbar.showMessage({ text: createHabitRefusal('storageUnavailable').message });
         return;
       }
       services.haptics.playLight();

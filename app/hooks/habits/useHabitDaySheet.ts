@@ -3,13 +3,13 @@ import { parseIntegerText } from '../../domain/common/integerRange';
 import { applyDayChange, type DayChange } from '../../domain/habits/dayChange';
 import type { Habit } from '../../domain/habits/habit';
 import type { HabitDay } from '../../domain/habits/habitDay';
-import { createRefusal } from '../../domain/habits/habitRefusal';
+import { createHabitRefusal } from '../../domain/habits/habitRefusal';
 import type { DateKey } from '../../domain/time/calendar';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { useChangeHabitDay } from './useChangeHabitDay';
 import { useHabitDay } from './useHabitDay';
 
-const INVALID_COUNT_MESSAGE = createRefusal('countOutOfRange').message;
+const INVALID_COUNT_MESSAGE = createHabitRefusal('countOutOfRange').message;
 
 export interface HabitDaySheetState {
   day: HabitDay;

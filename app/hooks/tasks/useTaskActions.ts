@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { getTaskItemKey } from '../../domain/bell/bellItems';
+import type { ActionResult } from '../../domain/common/actionResult';
 import type { Formatters } from '../../domain/common/formatters';
 import { selectPlural } from '../../domain/common/text';
 import type { Task, TaskDraft } from '../../domain/tasks/task';
 import { useRuntime } from '../../runtime/runtimeContext';
 import type { RuntimeDependencies } from '../../runtime/runtimeDependencies';
-import type { TaskResult } from '../../stores/tasksStore';
 import { useLocale } from '../useLocale';
 
 interface TaskActions {
   /** Shows no snackbar, which would replace the Undo of a deletion. */
   toggleTask(task: Task): void;
   toggleTaskWithUndo(task: Task): void;
-  editTask(task: Task, draft: TaskDraft): TaskResult;
+  editTask(task: Task, draft: TaskDraft): ActionResult;
   deleteTask(task: Task): void;
   clearDoneTasks(): void;
 }
@@ -36,7 +36,7 @@ function createTaskActions(
     showUndo(`${verb} “${task.title}”`, () => tasks.setTaskDone(task.id, task.done));
   }
 
-  function editTask(task: Task, draft: TaskDraft): TaskResult {
+  function editTask(task: Task, draft: TaskDraft): ActionResult {
     const result = tasks.editTask(task.id, draft);
     // A changed due date is a new trigger for the bell.
     if (result.isApplied && draft.dueDate !== task.dueDate) {

@@ -4,8 +4,13 @@ import {
   findReferencedApp,
   isReferenceTo,
 } from '../../domain/apps/appReferences';
-import { appendFavorite, swapFavoriteReferences } from '../../domain/apps/favoriteApps';
+import {
+  appendFavorite,
+  MAX_FAVORITE_COUNT,
+  swapFavoriteReferences,
+} from '../../domain/apps/favoriteApps';
 import type { InstalledApp } from '../../domain/apps/installedApp';
+import type { ActionResult, Refusal } from '../../domain/common/actionResult';
 import { toTimestamp } from '../../domain/time/calendar';
 import type { Clock } from '../../services/Clock';
 import type { CollectionStore } from '../collectionStore';
@@ -18,16 +23,23 @@ export interface AppPreferenceStores {
   renamedApps: CollectionStore<RenamedApp[]>;
 }
 
-export type AppEditResult = 'applied' | 'notLoaded' | 'favoriteLimit';
+const STORAGE_REFUSAL: Refusal = {
+  isApplied: false,
+  message: 'Tarn couldn’t read your app settings, so nothing was changed.',
+};
+const FAVORITE_LIMIT_REFUSAL: Refusal = {
+  isApplied: false,
+  message: `Home has room for ${MAX_FAVORITE_COUNT} apps. Remove one first.`,
+};
 
 export interface AppPreferenceActions {
-  hidePackage(packageName: string): AppEditResult;
-  unhidePackage(packageName: string): AppEditResult;
-  addFavorite(app: InstalledApp): AppEditResult;
-  removeFavorite(app: InstalledApp): AppEditResult;
-  swapFavorites(firstApp: InstalledApp, secondApp: InstalledApp): AppEditResult;
+  hidePackage(packageName: string): ActionResult;
+  unhidePackage(packageName: string): ActionResult;
+  addFavorite(app: InstalledApp): ActionResult;
+  removeFavorite(app: InstalledApp): ActionResult;
+  swapFavorites(firstApp: InstalledApp, secondApp: InstalledApp): ActionResult;
   /** A `label` equal to the app's own removes the rename. */
-  renameApp(app: InstalledApp, label: string): AppEditResult;
+  renameApp(app: InstalledApp, label: string): ActionResult;
   /** Removes the favorites and renames of `packageName` in each profile that no longer lists it. */
   pruneReferences(packageName: string): void;
 }
@@ -35,8 +47,8 @@ export interface AppPreferenceActions {
 function applyEdit<Data>(
   store: CollectionStore<Data>,
   transform: (data: Data) => Data,
-): AppEditResult {
-  return store.update(transform) ? 'applied' : 'notLoaded';
+): ActionResult {
+  return store.update(transform) ? { isApplied: true } : STORAGE_REFUSAL;
 }
 
 function omitPackage(entries: HiddenApp[], packageName: string): HiddenApp[] {
@@ -58,7 +70,7 @@ export function createAppPreferenceActions(
     return entries.filter((entry) => !isReferenceTo(entry, app, installedApps.getState().apps));
   }
 
-  function hidePackage(packageName: string): AppEditResult {
+  function hidePackage(packageName: string): ActionResult {
     const hiddenAt = toTimestamp(clock.getNowMs());
     return applyEdit(hiddenApps, (entries) => [
       ...omitPackage(entries, packageName),
@@ -66,27 +78,27 @@ export function createAppPreferenceActions(
     ]);
   }
 
-  function unhidePackage(packageName: string): AppEditResult {
+  function unhidePackage(packageName: string): ActionResult {
     return applyEdit(hiddenApps, (entries) => omitPackage(entries, packageName));
   }
 
-  function addFavorite(app: InstalledApp): AppEditResult {
+  function addFavorite(app: InstalledApp): ActionResult {
     const otherReferences = omitApp(favoriteApps.getState().data, app);
     const references = appendFavorite(otherReferences, app, listVisibleApps());
-    return references === null ? 'favoriteLimit' : applyEdit(favoriteApps, () => references);
+    return references === null ? FAVORITE_LIMIT_REFUSAL : applyEdit(favoriteApps, () => references);
   }
 
-  function removeFavorite(app: InstalledApp): AppEditResult {
+  function removeFavorite(app: InstalledApp): ActionResult {
     return applyEdit(favoriteApps, (references) => omitApp(references, app));
   }
 
-  function swapFavorites(firstApp: InstalledApp, secondApp: InstalledApp): AppEditResult {
+  function swapFavorites(firstApp: InstalledApp, secondApp: InstalledApp): ActionResult {
     return applyEdit(favoriteApps, (references) =>
       swapFavoriteReferences(references, firstApp, secondApp, listVisibleApps()),
     );
   }
 
-  function renameApp(app: InstalledApp, label: string): AppEditResult {
+  function renameApp(app: InstalledApp, label: string): ActionResult {
     const addedEntries = label === app.label ? [] : [{ ...createAppReference(app), label }];
     return applyEdit(renamedApps, (entries) => [...omitApp(entries, app), ...addedEntries]);
   }

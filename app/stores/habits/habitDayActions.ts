@@ -3,7 +3,7 @@ import { type DayEntry, listLoggedDates, setDayEntry } from '../../domain/habits
 import type { Habit } from '../../domain/habits/habit';
 import { getHabitDay, type HabitDay } from '../../domain/habits/habitDay';
 import { replaceHabit } from '../../domain/habits/habitEdits';
-import { createRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
+import { createHabitRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
 import { moveStartDateBack } from '../../domain/habits/habitRevisions';
 import { type DateKey, getMonthKey } from '../../domain/time/calendar';
 import { getToday } from '../../services/Clock';
@@ -19,7 +19,6 @@ interface DayUndo {
 
 interface AppliedDayChange {
   isApplied: true;
-  previousDay: HabitDay;
   day: HabitDay;
   /** This change took the day from below its target to at least its target. */
   didReachTarget: boolean;
@@ -58,14 +57,14 @@ export function createHabitDayActions(dependencies: HabitActionDependencies): Ha
   function changeHabitDay(habit: Habit, change: DayChange, date: DateKey): DayChangeResult {
     const previousDay = readDay(habit, date);
     if (previousDay.status === 'future') {
-      return createRefusal('futureDate');
+      return createHabitRefusal('futureDate');
     }
     if (!(getMonthKey(date) in habitLogs.getState().logsByMonth)) {
-      return createRefusal('storageUnavailable');
+      return createHabitRefusal('storageUnavailable');
     }
     const entry = applyDayChange(previousDay, change);
     if (entry === null) {
-      return createRefusal('countOutOfRange');
+      return createHabitRefusal('countOutOfRange');
     }
     const isUnchanged =
       entry.amount === previousDay.amount && entry.isSkipped === previousDay.isSkipped;
@@ -73,7 +72,6 @@ export function createHabitDayActions(dependencies: HabitActionDependencies): Ha
     const inverseChange = getInverseChange(previousDay, entry);
     return {
       isApplied: true,
-      previousDay,
       day,
       didReachTarget: day.status === 'done' && previousDay.status !== 'done',
       undo: { habitId: habit.id, date, inverseChange, previousStartDate: habit.startDate },

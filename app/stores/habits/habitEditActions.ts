@@ -8,7 +8,7 @@ import {
   moveHabitToIndex,
   replaceHabit,
 } from '../../domain/habits/habitEdits';
-import { createRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
+import { createHabitRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
 import { reviseHabit } from '../../domain/habits/habitRevisions';
 import { mergeReminderTimes } from '../../domain/habits/reminderTimes';
 import type { DateKey } from '../../domain/time/calendar';
@@ -35,10 +35,10 @@ export function createHabitEditActions(dependencies: HabitActionDependencies): H
   function saveHabits(nextHabits: Habit[], habitId: string): HabitEditResult {
     const exceededLimit = findExceededLimit(nextHabits);
     if (exceededLimit !== null) {
-      return createRefusal(exceededLimit);
+      return createHabitRefusal(exceededLimit);
     }
     const didUpdate = habits.update(() => nextHabits);
-    return didUpdate ? { isApplied: true, habitId } : createRefusal('storageUnavailable');
+    return didUpdate ? { isApplied: true, habitId } : createHabitRefusal('storageUnavailable');
   }
 
   function createHabit(fields: HabitFields): HabitEditResult {
@@ -65,10 +65,10 @@ export function createHabitEditActions(dependencies: HabitActionDependencies): H
   function deleteLoadedHabit({ id: habitId, builtIn }: Habit): HabitEditResult {
     const { logsByMonth, historyStatus } = habitLogs.getState();
     if (builtIn) {
-      return createRefusal('builtInHabit');
+      return createHabitRefusal('builtInHabit');
     }
     if (historyStatus !== 'ready') {
-      return createRefusal('storageUnavailable');
+      return createHabitRefusal('storageUnavailable');
     }
     database.runTransaction(() => {
       habits.update((data) => data.filter((habit) => habit.id !== habitId));

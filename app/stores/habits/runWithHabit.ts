@@ -1,5 +1,5 @@
 import type { Habit } from '../../domain/habits/habit';
-import { createRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
+import { createHabitRefusal, type HabitRefusal } from '../../domain/habits/habitRefusal';
 import type { HabitsStore } from './habitsStore';
 
 /** Runs `action` on the habit with `habitId`, or returns why that habit is unavailable. */
@@ -10,8 +10,8 @@ export function runWithHabit<Result>(
 ): Result | HabitRefusal {
   const { data, status } = habits.getState();
   if (status !== 'ready') {
-    return createRefusal('storageUnavailable');
+    return createHabitRefusal('storageUnavailable');
   }
   const habit = data.find(({ id }) => id === habitId);
-  return habit ? action(habit) : createRefusal('habitNotFound');
+  return habit ? action(habit) : createHabitRefusal('habitNotFound');
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { countLoggedDays } from '../../../domain/habits/dayEntry';
-import { createRefusal } from '../../../domain/habits/habitRefusal';
+import { createHabitRefusal } from '../../../domain/habits/habitRefusal';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/runtimeContext';
 
@@ -31,7 +31,7 @@ export function useHabitDeletion(
     const habit = habits.getState().data.find(({ id }) => id === habitId);
     // With a month unread, the confirmation would understate the history.
     if (habit === undefined || historyStatus !== 'ready') {
-      snackbar.showMessage({ text: createRefusal('storageUnavailable').message });
+      snackbar.showMessage({ text: createHabitRefusal('storageUnavailable').message });
       return;
     }
     setPendingDeletion({
