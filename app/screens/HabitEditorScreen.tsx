@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { DiscardChangesSheet } from '../components/common/DiscardChangesSheet';
 import { Footer } from '../components/common/Footer';
 import { Header } from '../components/common/Header';
 import { Notice } from '../components/common/Notice';
@@ -65,12 +65,8 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
         {!isNewHabit && <ManageSection habitId={habitId} closeEditor={editor.closeEditor} />}
       </ScreenScrollView>
       {editor.isConfirmingDiscard && (
-        <ConfirmSheet
-          isDestructive
-          title="Discard changes?"
+        <DiscardChangesSheet
           message="What you entered here has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
           onConfirm={() => editor.closeEditor()}
           onCancel={editor.cancelDiscard}
         />

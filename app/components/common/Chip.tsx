@@ -9,7 +9,6 @@ interface ChipProps {
   label: string;
   accessibilityLabel?: string;
   icon?: IconName;
-  trailingIcon?: IconName;
   /** Makes the chip one option of a single choice. */
   isSelected?: boolean;
   onPress(): void;
@@ -19,7 +18,6 @@ export function Chip({
   label,
   accessibilityLabel = label,
   icon,
-  trailingIcon,
   isSelected,
   onPress,
 }: ChipProps): ReactElement {
@@ -38,7 +36,6 @@ export function Chip({
       <AppText variant="smallStrong" colorRole={colorRole}>
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={SIZES.iconSmall} colorRole={colorRole} />}
     </PressableScale>
   );
 }

@@ -5,11 +5,11 @@ import { useHexColorField } from '../../hooks/customize/useHexColorField';
 import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { RADII, SIZES } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { OptionGrid } from '../common/OptionGrid';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { TextField } from '../common/TextField';
 import { AccentSliders } from './AccentSliders';
 import { AccentSwatchOption } from './AccentSwatchOption';
-import { OptionGrid } from './OptionGrid';
 
 export function AccentPicker(): ReactElement {
   const { color, swatchOptions, statusText, pickColor } = useAccentPicker();

@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/theme';
 import { RADII, SIZES } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
-import { SelectionRing } from './SelectionRing';
+import { SelectionRing } from '../common/SelectionRing';
 
 const DISC_SIZE = 40;
 const LOWER_RIGHT_HALF_PATH = 'M14.14 -14.14A20 20 0 0 1 -14.14 14.14Z';

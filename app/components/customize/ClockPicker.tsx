@@ -4,11 +4,11 @@ import { useSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { CLOCK_STYLES } from '../clock/clockStyles';
 import { AppText } from '../common/AppText';
+import { OptionGrid } from '../common/OptionGrid';
+import { OptionTile } from '../common/OptionTile';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ClockThumbnail } from './ClockThumbnail';
-import { OptionGrid } from './OptionGrid';
-import { OptionTile } from './OptionTile';
 
 const TIME_FORMATS = [
   { value: 'system', label: 'System' },

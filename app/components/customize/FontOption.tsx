@@ -7,7 +7,7 @@ import { getTextStyle, getThemeFonts } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { PressableScale } from '../common/PressableScale';
-import { SelectionRing } from './SelectionRing';
+import { SelectionRing } from '../common/SelectionRing';
 
 const CATEGORY_NAMES: Record<Font['category'], string> = {
   serif: 'Serif',

@@ -3,9 +3,9 @@ import { FONT_IDS } from '../../domain/appearance/appearanceSettings';
 import { useSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { FONT_CATALOG } from '../../theme/fontCatalog';
+import { OptionGrid } from '../common/OptionGrid';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { FontOption } from './FontOption';
-import { OptionGrid } from './OptionGrid';
 
 export function FontPicker(): ReactElement {
   const { changeSettings } = useRuntime().stores.settings;

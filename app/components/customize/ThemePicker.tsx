@@ -4,10 +4,10 @@ import { useSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { THEME_CATALOG } from '../../theme/themeCatalog';
 import { ListCard } from '../common/ListCard';
+import { OptionGrid } from '../common/OptionGrid';
+import { OptionTile } from '../common/OptionTile';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { SwitchRow } from '../common/SwitchRow';
-import { OptionGrid } from './OptionGrid';
-import { OptionTile } from './OptionTile';
 import { ThemeThumbnail } from './ThemeThumbnail';
 
 export function ThemePicker(): ReactElement {

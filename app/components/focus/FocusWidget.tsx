@@ -9,8 +9,8 @@ import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { PressableScale } from '../common/PressableScale';
-import { WidgetCard } from '../home/WidgetCard';
-import { WIDGET_ROW_HEIGHT } from '../home/widgetRow';
+import { WidgetCard } from '../common/WidgetCard';
+import { WIDGET_ROW_HEIGHT } from '../common/widgetRow';
 import { FocusWidgetCountdown } from './FocusWidgetCountdown';
 import { FocusWidgetText } from './FocusWidgetText';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { WIDGET_TEXT_PROPS } from '../home/widgetRow';
+import { WIDGET_TEXT_PROPS } from '../common/widgetRow';
 
 /** Two lines of text fit a widget row up to this font scale. */
 const TEXT_PROPS = { ...WIDGET_TEXT_PROPS, maxFontSizeMultiplier: 1.15 };

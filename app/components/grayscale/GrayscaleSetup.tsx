@@ -7,9 +7,9 @@ import { usePermission } from '../../hooks/usePermission';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { CommandBlock } from '../common/CommandBlock';
 import { EmptyState } from '../common/EmptyState';
 import { SectionTitle } from '../common/SectionTitle';
-import { CommandBlock } from '../guide/CommandBlock';
 
 /** The ways to allow grayscale on this phone, replaced by a confirmation once one has worked. */
 export function GrayscaleSetup(): ReactElement {

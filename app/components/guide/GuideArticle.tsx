@@ -6,17 +6,17 @@ import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { MAX_HEADLINE_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
+import { CommandBlock } from '../common/CommandBlock';
 import { Divider } from '../common/Divider';
 import { IconBadge } from '../common/IconBadge';
-import { CommandBlock } from './CommandBlock';
-import { GuideList } from './GuideList';
-import { GuideParagraph } from './GuideParagraph';
+import { Paragraph } from '../common/Paragraph';
+import { TextList } from '../common/TextList';
 import { ICONS_BY_TOPIC_ID } from './topicIcons';
 
 function ArticleBlock({ block }: { block: GuideBlock }): ReactElement {
   switch (block.kind) {
     case 'paragraph':
-      return <GuideParagraph text={block.text} />;
+      return <Paragraph text={block.text} />;
     case 'subheading':
       return (
         <AppText role="heading" variant="section" style={styles.subheading}>
@@ -27,7 +27,7 @@ function ArticleBlock({ block }: { block: GuideBlock }): ReactElement {
       return <CommandBlock command={block.text} />;
     case 'steps':
     case 'bullets':
-      return <GuideList items={block.items} isNumbered={block.kind === 'steps'} />;
+      return <TextList items={block.items} isNumbered={block.kind === 'steps'} />;
   }
 }
 

@@ -8,7 +8,7 @@ import { useBlockedPackages } from '../../hooks/blocking/useBlockedPackages';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { AppButton } from '../apps/AppButton';
 import { AppSheet } from '../apps/AppSheet';
-import { WIDGET_TEXT_PROPS } from './widgetRow';
+import { WIDGET_TEXT_PROPS } from '../common/widgetRow';
 
 export const FAVORITE_ROW_HEIGHT = SIZES.touchTarget;
 

@@ -4,7 +4,7 @@ import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { WIDGET_TEXT_PROPS } from './widgetRow';
+import { WIDGET_TEXT_PROPS } from '../common/widgetRow';
 
 export function FavoritesHint({ onDismiss }: { onDismiss(): void }): ReactElement {
   return (

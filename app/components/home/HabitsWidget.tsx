@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { getHabitsWidgetLayout } from '../../domain/home/habitsWidgetLayout';
 import { useDaySheetTarget } from '../../hooks/habits/useDaySheetTarget';
 import { useHomeHabits } from '../../hooks/habits/useHomeHabits';
+import { WidgetCard } from '../common/WidgetCard';
 import { HabitDaySheet } from '../habits/HabitDaySheet';
 import { HabitsWidgetEmptyRow } from './HabitsWidgetEmptyRow';
 import { HabitsWidgetOverflow } from './HabitsWidgetOverflow';
 import { HabitsWidgetRow } from './HabitsWidgetRow';
-import { WidgetCard } from './WidgetCard';
 
 interface HabitsWidgetProps {
   /** The number of `WIDGET_ROW_HEIGHT` rows that the widget may fill. It always fills one. */

@@ -7,7 +7,7 @@ import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
-import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from './widgetRow';
+import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from '../common/widgetRow';
 
 export function HabitsWidgetEmptyRow(): ReactElement {
   const navigation = useAppNavigation();

@@ -9,8 +9,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { PressableScale } from '../common/PressableScale';
+import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from '../common/widgetRow';
 import { HabitsWidgetRing } from './HabitsWidgetRing';
-import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from './widgetRow';
 
 /** What a 360 dp phone fits; it applies until the row is measured. */
 const DEFAULT_SLOT_COUNT = 6;

@@ -11,9 +11,9 @@ import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
+import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from '../common/widgetRow';
 import { HabitLogButton } from '../habits/HabitLogButton';
 import { HabitPressable } from '../habits/HabitPressable';
-import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from './widgetRow';
 
 export interface HabitsWidgetItemProps {
   habit: Habit;

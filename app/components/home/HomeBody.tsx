@@ -6,6 +6,8 @@ import { useRequestedRowCounts } from '../../hooks/home/useRequestedRowCounts';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { SPACING } from '../../theme/tokens';
 import { MAX_SNACKBAR_CLEARANCE } from '../common/SnackbarHost';
+import { WIDGET_CHROME_HEIGHT } from '../common/WidgetCard';
+import { WIDGET_ROW_HEIGHT } from '../common/widgetRow';
 import { FocusWidget } from '../focus/FocusWidget';
 import { TasksWidget } from '../tasks/TasksWidget';
 import { CustomizeGestureArea } from './CustomizeGestureArea';
@@ -13,8 +15,6 @@ import { FAVORITE_ROW_HEIGHT, FavoriteApps } from './FavoriteApps';
 import { FavoritesHint } from './FavoritesHint';
 import { HabitsWidget } from './HabitsWidget';
 import { WaterReminderHint } from './WaterReminderHint';
-import { WIDGET_CHROME_HEIGHT } from './WidgetCard';
-import { WIDGET_ROW_HEIGHT } from './widgetRow';
 
 const COMPACT_GAP = 6;
 

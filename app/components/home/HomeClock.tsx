@@ -9,7 +9,7 @@ import { SPACING } from '../../theme/tokens';
 import { MAX_CLOCK_WIDTH_RATIO } from '../clock/clockFaceProps';
 import { CLOCK_STYLES } from '../clock/clockStyles';
 import { AppText } from '../common/AppText';
-import { WIDGET_TEXT_PROPS } from './widgetRow';
+import { WIDGET_TEXT_PROPS } from '../common/widgetRow';
 
 const REGULAR_SIZE = 84;
 /** Leaves room for every widget and six favorites under the tallest style at 360x640. */

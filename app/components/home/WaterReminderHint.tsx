@@ -11,7 +11,7 @@ import { IconButton } from '../common/IconButton';
 import { PressableScale } from '../common/PressableScale';
 import { SlideInView } from '../common/SlideInView';
 import { SNACKBAR_CLEARANCE } from '../common/SnackbarHost';
-import { WIDGET_TEXT_PROPS } from './widgetRow';
+import { WIDGET_TEXT_PROPS } from '../common/widgetRow';
 
 const OFFSET_ABOVE_SNACKBAR = SNACKBAR_CLEARANCE + SPACING.sm;
 const MIN_HEIGHT_WITH_SNACKBAR = OFFSET_ABOVE_SNACKBAR + SIZES.touchTarget;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenSystemSettings } from '../../hooks/usePermission';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../common/Button';
-import { GuideList } from '../guide/GuideList';
+import { TextList } from '../common/TextList';
 
 const STEPS = [
   'Open Tarn’s App info.',
@@ -15,7 +15,7 @@ export function RestrictedSettingsSteps(): ReactElement {
   const openSystemSettings = useOpenSystemSettings();
   return (
     <View style={styles.steps}>
-      <GuideList isNumbered items={STEPS} />
+      <TextList isNumbered items={STEPS} />
       <Button
         variant="secondary"
         icon="open-outline"

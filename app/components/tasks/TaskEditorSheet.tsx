@@ -5,7 +5,7 @@ import { useTaskEditor } from '../../hooks/tasks/useTaskEditor';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACING } from '../../theme/tokens';
 import { ButtonRow } from '../common/ButtonRow';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { DiscardChangesSheet } from '../common/DiscardChangesSheet';
 import { SectionTitle } from '../common/SectionTitle';
 import { Sheet } from '../common/Sheet';
 import { TextButton } from '../common/TextButton';
@@ -26,12 +26,8 @@ export function TaskEditorSheet({ task, onClose }: TaskEditorSheetProps): ReactE
 
   if (editor.isConfirmingDiscard) {
     return (
-      <ConfirmSheet
-        isDestructive
-        title="Discard changes?"
+      <DiscardChangesSheet
         message="Your changes to this task haven’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
         onConfirm={onClose}
         onCancel={editor.cancelDiscard}
       />

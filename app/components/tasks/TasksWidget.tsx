@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { sortByDueDate } from '../../domain/tasks/taskOrder';
 import { useHomeTasks } from '../../hooks/tasks/useHomeTasks';
-import { WidgetCard } from '../home/WidgetCard';
-import { WIDGET_ROW_HEIGHT } from '../home/widgetRow';
+import { WidgetCard } from '../common/WidgetCard';
+import { WIDGET_ROW_HEIGHT } from '../common/widgetRow';
 import { TasksWidgetEmptyRow } from './TasksWidgetEmptyRow';
 import { TasksWidgetRow } from './TasksWidgetRow';
 

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
-import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from '../home/widgetRow';
+import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from '../common/widgetRow';
 
 export function TasksWidgetEmptyRow(): ReactElement {
   const navigation = useAppNavigation();

@@ -12,7 +12,7 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { CheckCircle } from '../common/CheckCircle';
 import { PressableScale } from '../common/PressableScale';
-import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from '../home/widgetRow';
+import { WIDGET_ROW_HEIGHT, WIDGET_TEXT_PROPS } from '../common/widgetRow';
 import { TaskTitle } from './TaskTitle';
 
 interface TasksWidgetRowProps {

@@ -8,8 +8,8 @@ import { useRuntime } from '../../runtime/runtimeContext';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { OptionTile } from '../common/OptionTile';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { OptionTile } from '../customize/OptionTile';
 import { PhotoWallpaper } from './PhotoWallpaper';
 
 const DIMMING_OPTIONS = photoDimmingSchema.options.map((value) => ({

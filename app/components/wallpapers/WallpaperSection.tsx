@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { OptionGrid } from '../customize/OptionGrid';
+import { OptionGrid } from '../common/OptionGrid';
 
 interface WallpaperSectionProps {
   title: string;

@@ -13,7 +13,7 @@ import { RADII } from '../../../theme/tokens';
 import { Icon } from '../../common/Icon';
 import { SectionTitle } from '../../common/SectionTitle';
 import type { DraftSectionProps } from './draftSectionProps';
-import { OptionGrid } from './OptionGrid';
+import { SquareOptionPicker } from './SquareOptionPicker';
 
 const ICON_LABELS: Record<HabitIconId, string> = {
   barbell: 'Barbell',
@@ -63,7 +63,7 @@ export function AppearanceSection({
   return (
     <>
       <SectionTitle title="Look" />
-      <OptionGrid
+      <SquareOptionPicker
         accessibilityLabel="Color"
         optionIds={HABIT_COLOR_IDS}
         selectedId={draft.colorId}
@@ -71,7 +71,7 @@ export function AppearanceSection({
         renderOption={renderColor}
         onSelect={(colorId) => onChange({ colorId })}
       />
-      <OptionGrid
+      <SquareOptionPicker
         accessibilityLabel="Icon"
         optionIds={HABIT_ICON_IDS}
         selectedId={draft.iconId}

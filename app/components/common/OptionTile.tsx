@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { PressableScale } from '../common/PressableScale';
+import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
 import { SelectionRing } from './SelectionRing';
 
 const ASPECT_RATIOS = { landscape: 4 / 3, square: 1, portrait: 3 / 4 };

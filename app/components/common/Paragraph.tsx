@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 /** Body text with the looser line height of long-form reading. */
-export function GuideParagraph({ text }: { text: string }): ReactElement {
+export function Paragraph({ text }: { text: string }): ReactElement {
   return <AppText style={styles.paragraph}>{text}</AppText>;
 }
 

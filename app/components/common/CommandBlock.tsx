@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCopyCommand } from '../../hooks/guide/useCopyCommand';
+import { useCopyCommand } from '../../hooks/useCopyCommand';
 import { MONOSPACE_FONT_FAMILY } from '../../theme/monospaceFont';
 import { RADII, SIZES, SPACING } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
 
 /** A terminal command with a Copy button. */
 export function CommandBlock({ command }: { command: string }): ReactElement {

@@ -1,4 +1,4 @@
-import { useRuntime } from '../../runtime/runtimeContext';
+import { useRuntime } from '../runtime/runtimeContext';
 
 export function useCopyCommand(command: string): () => Promise<void> {
   const { services, stores } = useRuntime();

@@ -5,7 +5,7 @@ import { PressableScale } from '../../common/PressableScale';
 
 const COLUMN_COUNT = 6;
 
-interface OptionGridProps<Id extends string> {
+interface SquareOptionPickerProps<Id extends string> {
   accessibilityLabel: string;
   optionIds: readonly Id[];
   selectedId: Id;
@@ -15,14 +15,14 @@ interface OptionGridProps<Id extends string> {
 }
 
 /** A single choice among square options, in rows of six. */
-export function OptionGrid<Id extends string>({
+export function SquareOptionPicker<Id extends string>({
   accessibilityLabel,
   optionIds,
   selectedId,
   getLabel,
   renderOption,
   onSelect,
-}: OptionGridProps<Id>): ReactElement {
+}: SquareOptionPickerProps<Id>): ReactElement {
   const rows = Array.from({ length: Math.ceil(optionIds.length / COLUMN_COUNT) }, (_, rowIndex) =>
     optionIds.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
   );

@@ -3,17 +3,17 @@ import { View } from 'react-native';
 import { getTintColor } from '../../theme/colorUtilities';
 import { createThemedStyles } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { GuideParagraph } from './GuideParagraph';
+import { AppText } from './AppText';
+import { Paragraph } from './Paragraph';
 
 const MARKER_SIZE = 26;
 
-interface GuideListProps {
+interface TextListProps {
   items: readonly string[];
   isNumbered: boolean;
 }
 
-export function GuideList({ items, isNumbered }: GuideListProps): ReactElement {
+export function TextList({ items, isNumbered }: TextListProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="list" style={styles.list}>
@@ -27,7 +27,7 @@ export function GuideList({ items, isNumbered }: GuideListProps): ReactElement {
             )}
           </View>
           <View style={styles.text}>
-            <GuideParagraph text={item} />
+            <Paragraph text={item} />
           </View>
         </View>
       ))}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { applyAlpha } from '../../theme/colorUtilities';
 import { createThemedStyles } from '../../theme/theme';
-import { Card } from '../common/Card';
+import { Card } from './Card';
 
 /** The height that a widget's padding and border add to its rows. */
 export const WIDGET_CHROME_HEIGHT = 14;
