@@ -19,3 +19,6 @@ export const SIZES = {
 export const DURATIONS_MS = { press: 90, entrance: 220, progress: 300 } as const;
 
 export const DISABLED_OPACITY = 0.4;
+
+/** An icon-sized control shrinks more than a row when pressed, or the change is not visible. */
+export const SMALL_CONTROL_PRESSED_SCALE = 0.88;

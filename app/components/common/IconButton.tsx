@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { getForegroundColor, getTintColor } from '../../theme/colorUtilities';
 import { useTheme } from '../../theme/theme';
-import { RADII, SIZES } from '../../theme/tokens';
+import { RADII, SIZES, SMALL_CONTROL_PRESSED_SCALE } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
-
-const PRESSED_SCALE = 0.88;
 
 type IconButtonVariant = 'plain' | 'outlined' | 'tinted' | 'filled';
 
@@ -59,7 +57,7 @@ export function IconButton({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       hitSlop={Math.max(0, (SIZES.touchTarget - size) / 2)}
-      pressedScale={PRESSED_SCALE}
+      pressedScale={SMALL_CONTROL_PRESSED_SCALE}
       onPress={onPress}
       onLongPress={onLongPress}
       style={[

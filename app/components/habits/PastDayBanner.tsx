@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { HabitsSummary } from '../../domain/habits/habitsOverview';
-import { type DateKey, getYear, toDayIndex } from '../../domain/time/calendar';
+import { countDaysBetween, type DateKey, getYear } from '../../domain/time/calendar';
 import { useIsDayUnavailable } from '../../hooks/habits/useLogFailure';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
@@ -29,7 +29,7 @@ export function PastDayBanner({ date, summary, onShowToday }: PastDayBannerProps
     date,
     getYear(date) === getYear(today) ? 'monthDayShort' : 'monthDayYear',
   );
-  const dayCount = toDayIndex(today) - toDayIndex(date);
+  const dayCount = countDaysBetween(date, today);
   const ageText = dayCount === 1 ? 'Yesterday' : `${formatNumber(dayCount)} days ago`;
   const progressText = `${formatNumber(summary.doneCount)} of ${formatNumber(summary.dueCount)} done`;
 

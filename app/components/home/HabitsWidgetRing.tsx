@@ -9,7 +9,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useSystemState';
 import { getForegroundColor } from '../../theme/colorUtilities';
 import { useTheme } from '../../theme/theme';
-import { RADII, SIZES } from '../../theme/tokens';
+import { RADII, SIZES, SMALL_CONTROL_PRESSED_SCALE } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 import { ProgressRing } from '../common/ProgressRing';
@@ -20,7 +20,6 @@ import type { HabitsWidgetItemProps } from './HabitsWidgetRow';
 const RING_SIZE = 40;
 const RING_STROKE_WIDTH = 3;
 const ICON_SIZE = 18;
-const PRESSED_SCALE = 0.88;
 
 /** A habit without a row of its own. One tap still logs a unit. */
 export function HabitsWidgetRing({ habit, onOpenSheet }: HabitsWidgetItemProps): ReactElement {
@@ -38,7 +37,7 @@ export function HabitsWidgetRing({ habit, onOpenSheet }: HabitsWidgetItemProps):
         isUnavailable ? UNAVAILABLE_DAY_TEXT : describeHabitDay(habit, day, locale)
       }
       {...getEditDayProps(() => onOpenSheet(habit.id, day.date))}
-      pressedScale={PRESSED_SCALE}
+      pressedScale={SMALL_CONTROL_PRESSED_SCALE}
       onPress={() => void logUnit()}
       style={styles.button}
     >

@@ -1,9 +1,9 @@
 import {
   addDays,
+  countDaysBetween,
   type DateKey,
   DAYS_PER_WEEK,
   listWeekdays,
-  toDayIndex,
   type Weekday,
 } from '../time/calendar';
 import { MS_PER_MINUTE, type TimeOfDay, toMinuteOfDay } from '../time/timeOfDay';
@@ -88,7 +88,7 @@ export function createFormatters(locale: DeviceLocale): Formatters {
   }
 
   function formatRelativeDate(date: DateKey, today: DateKey, style: DateStyle): string {
-    return NAMES_BY_DAY_OFFSET[toDayIndex(date) - toDayIndex(today)] ?? formatDate(date, style);
+    return NAMES_BY_DAY_OFFSET[countDaysBetween(today, date)] ?? formatDate(date, style);
   }
 
   function formatWeekday(weekday: Weekday, style: WeekdayStyle): string {

@@ -1,5 +1,5 @@
 import type { Formatters } from '../common/formatters';
-import { DAYS_PER_WEEK, getLocalDate, toDayIndex } from '../time/calendar';
+import { countDaysBetween, DAYS_PER_WEEK, getLocalDate } from '../time/calendar';
 import { getLocalTime } from '../time/timeOfDay';
 import { getGrayscalePolicy, isGrayscaleExpected, listUpcomingBoundaries } from './grayscalePolicy';
 import type { GrayscaleSchedule, WeeklyWindow } from './grayscaleSchedule';
@@ -14,7 +14,7 @@ export function describeWeeklyWindow(
 function describeUpcomingTime(epochMs: number, nowMs: number, formatters: Formatters): string {
   const date = getLocalDate(epochMs);
   const time = formatters.formatTime(getLocalTime(epochMs));
-  const dayOffset = toDayIndex(date) - toDayIndex(getLocalDate(nowMs));
+  const dayOffset = countDaysBetween(getLocalDate(nowMs), date);
   if (dayOffset === 0) {
     return `today at ${time}`;
   }

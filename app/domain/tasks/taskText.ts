@@ -1,10 +1,10 @@
 import type { Formatters } from '../common/formatters';
-import { type DateKey, DAYS_PER_WEEK, getYear, toDayIndex } from '../time/calendar';
+import { countDaysBetween, type DateKey, DAYS_PER_WEEK, getYear } from '../time/calendar';
 import type { Task } from './task';
 
 /** Returns text such as "Today", "Saturday" within a week, "Mar 5", or the date with its year. */
 export function formatDueDate(dueDate: DateKey, today: DateKey, formatters: Formatters): string {
-  const dayOffset = toDayIndex(dueDate) - toDayIndex(today);
+  const dayOffset = countDaysBetween(today, dueDate);
   if (dayOffset >= 0 && dayOffset < DAYS_PER_WEEK) {
     return formatters.formatRelativeDate(dueDate, today, 'weekday');
   }

@@ -51,6 +51,11 @@ export function addDays(date: DateKey, dayCount: number): DateKey {
   return toDateKey(toDayIndex(date) + dayCount);
 }
 
+/** The result is negative if `toDate` is before `fromDate`. */
+export function countDaysBetween(fromDate: DateKey, toDate: DateKey): number {
+  return toDayIndex(toDate) - toDayIndex(fromDate);
+}
+
 export function getWeekday(dayIndex: DayIndex): Weekday {
   return (((dayIndex + EPOCH_WEEKDAY) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
@@ -88,5 +93,5 @@ export function addMonths(month: MonthKey, monthCount: number): MonthKey {
 }
 
 export function countDaysInMonth(month: MonthKey): number {
-  return toDayIndex(getDateInMonth(addMonths(month, 1), 1)) - toDayIndex(getDateInMonth(month, 1));
+  return countDaysBetween(getDateInMonth(month, 1), getDateInMonth(addMonths(month, 1), 1));
 }

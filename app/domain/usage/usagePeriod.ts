@@ -1,4 +1,4 @@
-import { addDays, type DateKey, DAYS_PER_WEEK, toDayIndex } from '../time/calendar';
+import { addDays, countDaysBetween, type DateKey, DAYS_PER_WEEK } from '../time/calendar';
 import { MS_PER_HOUR, toEpochMs } from '../time/timeOfDay';
 import type { TimeRange } from './usageTimeline';
 
@@ -21,7 +21,7 @@ export function getDayStartMs(date: DateKey): number {
 
 /** Counts both `firstDate` and `lastDate`. */
 export function countDates(firstDate: DateKey, lastDate: DateKey): number {
-  return toDayIndex(lastDate) - toDayIndex(firstDate) + 1;
+  return countDaysBetween(firstDate, lastDate) + 1;
 }
 
 function getDayRange(date: DateKey): TimeRange {

@@ -6,7 +6,7 @@ import { useLocale } from '../../../hooks/useLocale';
 import { useToday } from '../../../hooks/useSystemState';
 import { getForegroundColor } from '../../../theme/colorUtilities';
 import { createThemedStyles } from '../../../theme/theme';
-import { RADII, SIZES } from '../../../theme/tokens';
+import { RADII, SIZES, SMALL_CONTROL_PRESSED_SCALE } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { PressableScale } from '../../common/PressableScale';
 import { APPEARANCES_BY_STATUS } from './dayAppearance';
@@ -14,7 +14,6 @@ import { DayBackground } from './DayBackground';
 
 const CELL_MARGIN = 3;
 const MAX_FONT_SCALE = 1.3;
-const PRESSED_SCALE = 0.88;
 const STATUS_LABELS: Record<DayStatus, string> = {
   done: 'done',
   partial: 'partly done',
@@ -50,7 +49,7 @@ export function CalendarDayCell({ day, color, onPress }: CalendarDayCellProps): 
     <PressableScale
       aria-label={labelParts.filter(Boolean).join(', ')}
       disabled={isFuture}
-      pressedScale={PRESSED_SCALE}
+      pressedScale={SMALL_CONTROL_PRESSED_SCALE}
       onPress={onPress}
       style={styles.cell}
     >
