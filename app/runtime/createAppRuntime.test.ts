@@ -5,8 +5,7 @@ import {
   restoreBackupText,
 } from '../../test/support/backup';
 import { createDeviceWithHabit, readDay, startWithHabit } from '../../test/support/habitRuntime';
-import { advanceTo } from '../../test/support/reminders';
-import { startRuntime } from '../../test/support/testDevice';
+import { advanceClockTo, startRuntime } from '../../test/support/testDevice';
 import { createAppRuntime } from './createAppRuntime';
 
 const ADD_ONE = { type: 'addUnits', unitCount: 1 };
@@ -29,9 +28,9 @@ describe('start-up', () => {
 
 describe('returning to Tarn', () => {
   it('repeats a failed write', async () => {
-    const { device, runtime, actions } = await startWithHabit(HABIT);
+    const { device, runtime, habitActions } = await startWithHabit(HABIT);
     device.keyValueStorage.setDiskFull(true);
-    await actions.changeDay(HABIT.id, ADD_ONE);
+    await habitActions.changeDay(HABIT.id, ADD_ONE);
     device.lifecycle.setActive(false);
     await runtime.waitUntilIdle();
     device.keyValueStorage.setDiskFull(false);
@@ -56,18 +55,18 @@ describe('returning to Tarn', () => {
 
 describe('a log', () => {
   it('is stored in a month that began after start-up', async () => {
-    const { device, runtime, actions } = await startWithHabit(HABIT);
-    advanceTo(device, '2027-02-01', '00:00');
+    const { device, runtime, habitActions } = await startWithHabit(HABIT);
+    advanceClockTo(device, '2027-02-01', '00:00');
 
-    await actions.changeDay(HABIT.id, ADD_ONE);
+    await habitActions.changeDay(HABIT.id, ADD_ONE);
     await runtime.waitUntilIdle();
 
     expect(readDay(await startRuntime(device), HABIT.id, '2027-02-01').count).toBe(1);
   });
 
   it('survives a restart and a restore with the clock reset to 1970', async () => {
-    const { device, runtime, actions } = await startWithHabit(HABIT, {}, { nowMs: 0 });
-    await actions.changeDay(HABIT.id, ADD_ONE);
+    const { device, runtime, habitActions } = await startWithHabit(HABIT, {}, { nowMs: 0 });
+    await habitActions.changeDay(HABIT.id, ADD_ONE);
     await runtime.waitUntilIdle();
     const restartedRuntime = await startRuntime(device);
 

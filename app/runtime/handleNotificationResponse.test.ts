@@ -1,13 +1,14 @@
 import { createTestHabit, createTestWaterHabit } from '../../test/fixtures/habits';
-import { advanceTo, listDeliveryTimes, startWithHabit } from '../../test/support/reminders';
-import { startRuntime } from '../../test/support/testDevice';
+import { startWithHabit } from '../../test/support/habitRuntime';
+import { listDeliveryTimes } from '../../test/support/reminders';
+import { advanceClockTo, startRuntime } from '../../test/support/testDevice';
 import { toEpochMs } from '../domain/time/timeOfDay';
 
 const habit = createTestHabit({ dailyTarget: 8, reminderTimes: ['18:00', '23:50'] });
 
 async function showReminder(shownHabit = habit) {
   const { device, runtime } = await startWithHabit(shownHabit);
-  advanceTo(device, '2027-01-21', '18:05');
+  advanceClockTo(device, '2027-01-21', '18:05');
   const [{ id }] = device.notifier.getShade();
   return { device, runtime, notifier: device.notifier, id };
 }
@@ -47,7 +48,7 @@ describe('a reminder button', () => {
     await notifier.tapAction(id, 'completeDay');
     device.killProcess();
 
-    advanceTo(device, '2027-01-21', '23:59');
+    advanceClockTo(device, '2027-01-21', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-21 18:00']);
   });
@@ -56,7 +57,7 @@ describe('a reminder button', () => {
     const nowMs = toEpochMs('2027-01-31', '23:00');
     const { device } = await startWithHabit(habit, {}, { nowMs });
     device.killProcess();
-    advanceTo(device, '2027-02-01', '00:10');
+    advanceClockTo(device, '2027-02-01', '00:10');
 
     await device.notifier.tapAction(device.notifier.getShade()[0].id, 'logUnit');
 
@@ -96,7 +97,7 @@ describe('a reminder button', () => {
   it('counts again for the same reminder on the next day', async () => {
     const { device, runtime, notifier, id } = await showReminder();
     await notifier.tapAction(id, 'logUnit');
-    advanceTo(device, '2027-01-22', '18:05');
+    advanceClockTo(device, '2027-01-22', '18:05');
 
     await notifier.tapAction(id, 'logUnit');
 
@@ -106,7 +107,7 @@ describe('a reminder button', () => {
   it('keeps the notification of the next day when an old response is delivered again', async () => {
     const { device, notifier, id } = await showReminder();
     await notifier.tapAction(id, 'logUnit');
-    advanceTo(device, '2027-01-22', '18:05');
+    advanceClockTo(device, '2027-01-22', '18:05');
 
     await notifier.redeliverLastAction();
 

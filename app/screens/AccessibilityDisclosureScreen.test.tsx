@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderFocusScreen } from '../../test/support/blockingScreens';
-import { pressButton, runAndSettle } from '../../test/support/renderApp';
+import { pressBack, pressButton, runAndSettle } from '../../test/support/renderApp';
 import { createTestDevice } from '../../test/support/testDevice';
 
 async function openDisclosure() {
@@ -34,7 +34,7 @@ describe('AccessibilityDisclosureScreen', () => {
     await pressButton('Agree');
     device.permissions.setGranted('accessibility', true);
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByRole('switch', { name: 'Block apps' })).toBeEnabled();
   });
@@ -43,7 +43,7 @@ describe('AccessibilityDisclosureScreen', () => {
     const device = await openDisclosure();
     await pressButton('Agree');
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText(/Allow restricted settings/)).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe('AccessibilityDisclosureScreen', () => {
   it('opens App info from that explanation', async () => {
     const device = await openDisclosure();
     await pressButton('Agree');
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     await pressButton('Open App info');
 
@@ -63,7 +63,7 @@ describe('AccessibilityDisclosureScreen', () => {
     await runAndSettle(() => device.permissions.request('accessibility'));
     device.permissions.setGranted('accessibility', true);
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByRole('button', { name: 'Turn off in Settings' })).toBeOnTheScreen();
   });

@@ -5,6 +5,7 @@ import { createDeviceBlockingClips, openDrawer } from '../../test/support/launch
 import {
   enterText,
   pressButton,
+  pressHome,
   renderApp,
   runAndSettle,
   submitText,
@@ -42,7 +43,7 @@ describe('search', () => {
   it('is empty again after Home is pressed', async () => {
     const device = await openDrawer();
     await enterText('Search apps', 'ma');
-    await runAndSettle(device.systemNavigation.pressHome);
+    await pressHome(device);
 
     await pressButton('Apps');
 
@@ -129,11 +130,11 @@ describe('launching', () => {
   it.each([
     ['a tap', () => pressButton('Clips, Blocked')],
     ['Enter', () => submitText('Search apps')],
-  ])('shows the block screen instead of a blocked app on %s', async (_, launchApp) => {
+  ])('shows the block screen instead of a blocked app on %s', async (_, renderAppFromStorage) => {
     const device = await openDrawer(createDeviceBlockingClips());
     await enterText('Search apps', 'clips');
 
-    await launchApp();
+    await renderAppFromStorage();
 
     expect(screen.getByRole('button', { name: /Back to home/i })).toBeOnTheScreen();
     expect(device.installedApps.launchedApps).toEqual([]);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPausedSession, createRunningSession } from '../../test/fixtures/focus';
 import { createBlockingDevice, PHASE_END_MS } from '../../test/support/blocking';
 import { renderFocusScreen } from '../../test/support/blockingScreens';
-import { pressButton, pressControl, runAndSettle } from '../../test/support/renderApp';
+import { pressBack, pressButton, pressControl, runAndSettle } from '../../test/support/renderApp';
 import { IDLE_FOCUS_SESSION } from '../domain/focus/focusSession';
 
 describe('blocking on FocusScreen', () => {
@@ -47,7 +47,7 @@ describe('blocking on FocusScreen', () => {
     await runAndSettle(() => device.permissions.request('accessibility'));
     device.permissions.setGranted('accessibility', false);
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText(/^Blocking stopped/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();

@@ -7,20 +7,23 @@ import {
   renderHabitEditor,
   renderNewHabitEditor,
 } from '../../test/support/habitEditor';
-import { advanceTo, listDeliveryTimes } from '../../test/support/reminders';
-import { enterText, pressButton, renderApp, runAndSettle } from '../../test/support/renderApp';
+import { listDeliveryTimes } from '../../test/support/reminders';
+import {
+  enterText,
+  pressBack,
+  pressButton,
+  pressHome,
+  renderApp,
+  runAndSettle,
+} from '../../test/support/renderApp';
 import { seedHabits } from '../../test/support/seedHabits';
-import { createTestDevice } from '../../test/support/testDevice';
+import { advanceClockTo, createTestDevice } from '../../test/support/testDevice';
 import { getHabitLogCollection } from '../storage/collections';
 
 async function renderWithUnsavedName() {
   const app = await renderNewHabitEditor();
   await enterText('Name', 'Piano');
   return app;
-}
-
-function pressHome(device) {
-  return runAndSettle(() => device.systemNavigation.pressHome());
 }
 
 describe('leaving the editor', () => {
@@ -35,7 +38,7 @@ describe('leaving the editor', () => {
   it.each([
     ['Close', () => pressButton('Close')],
     ['Cancel', () => pressButton('Cancel')],
-    ['Back', (device) => runAndSettle(() => device.systemNavigation.pressBack())],
+    ['Back', (device) => pressBack(device)],
   ])('asks before %s discards changes', async (_name, leaveEditor) => {
     const { device } = await renderWithUnsavedName();
 
@@ -130,7 +133,7 @@ describe('pausing', () => {
     );
     await pressButton(buttonName);
 
-    await runAndSettle(() => advanceTo(device, '2027-01-21', '18:01'));
+    await runAndSettle(() => advanceClockTo(device, '2027-01-21', '18:01'));
 
     expect(listDeliveryTimes(device)).toEqual(expectedDeliveries);
   });

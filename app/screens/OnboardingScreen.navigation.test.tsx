@@ -1,13 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { createFreshDevice, launchAtStep } from '../../test/support/onboarding';
-import { launchApp, pressButton, renderApp, runAndSettle } from '../../test/support/renderApp';
+import { createFreshDevice, renderOnboardingStep } from '../../test/support/onboarding';
+import {
+  renderAppFromStorage,
+  pressBack,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../../test/support/renderApp';
 
 describe('the stored step', () => {
   it('is resumed after a restart', async () => {
-    const { device } = await launchAtStep('notifications');
+    const { device } = await renderOnboardingStep('notifications');
     await pressButton('Skip');
 
-    await launchApp(device);
+    await renderAppFromStorage(device);
 
     expect(screen.getByText('Step 3 of 6')).toBeOnTheScreen();
   });
@@ -18,7 +24,7 @@ describe('the stored step', () => {
   ])(
     'delays the home role request: %i ms into a 500 ms write, the open page is %s',
     async (elapsedMs, expectedPage) => {
-      const { device } = await launchApp(createFreshDevice());
+      const { device } = await renderAppFromStorage(createFreshDevice());
       device.keyValueStorage.setWriteDelay(500);
       await pressButton('Get started');
       await pressButton('Grant');
@@ -30,7 +36,7 @@ describe('the stored step', () => {
   );
 
   it('does not prevent the request when the disk is full', async () => {
-    const { device } = await launchApp(createFreshDevice());
+    const { device } = await renderAppFromStorage(createFreshDevice());
     device.keyValueStorage.setDiskFull(true);
     await pressButton('Get started');
 
@@ -48,7 +54,7 @@ describe('system navigation', () => {
   ])('at the %s step, %s shows "%s"', async (stepId, method, expectedText) => {
     const device = createFreshDevice();
     device.permissions.setGranted('homeRole', true);
-    await launchAtStep(stepId, device);
+    await renderOnboardingStep(stepId, device);
 
     await runAndSettle(device.systemNavigation[method]);
 
@@ -56,10 +62,10 @@ describe('system navigation', () => {
   });
 
   it('keeps the step when Back closes the accessibility disclosure', async () => {
-    const { device } = await launchAtStep('accessibility');
+    const { device } = await renderOnboardingStep('accessibility');
     await pressButton('Grant');
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText('Step 5 of 6')).toBeOnTheScreen();
   });
@@ -79,7 +85,7 @@ describe('the root screen', () => {
     const device = createFreshDevice();
     device.keyValueStorage.failNextRead('settings');
 
-    await launchApp(device);
+    await renderAppFromStorage(device);
 
     expect(screen.getByRole('button', { name: 'Apps' })).toBeOnTheScreen();
     expect(screen.queryByText('Welcome home')).toBeNull();
@@ -92,7 +98,7 @@ describe('the root screen', () => {
     const device = createFreshDevice();
     device.keyValueStorage.valuesByKey.set('settings', rawValue);
 
-    await launchApp(device);
+    await renderAppFromStorage(device);
 
     expect(screen.getByRole('button', { name: 'Apps' })).toBeOnTheScreen();
   });
@@ -100,7 +106,7 @@ describe('the root screen', () => {
 
 describe('the gesture hint', () => {
   it('follows the last step', async () => {
-    await launchAtStep('grayscale');
+    await renderOnboardingStep('grayscale');
 
     await pressButton('Skip');
 
@@ -108,11 +114,11 @@ describe('the gesture hint', () => {
   });
 
   it('stays dismissed after a restart', async () => {
-    const { device } = await launchAtStep('grayscale');
+    const { device } = await renderOnboardingStep('grayscale');
     await pressButton('Skip');
     await pressButton('Got it');
 
-    await launchApp(device);
+    await renderAppFromStorage(device);
 
     expect(screen.getByRole('button', { name: 'Apps' })).toBeOnTheScreen();
     expect(screen.queryByText('Welcome home')).toBeNull();

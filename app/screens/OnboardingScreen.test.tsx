@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createFreshDevice, launchAtStep, returnWithGrant } from '../../test/support/onboarding';
-import { pressButton, runAndSettle } from '../../test/support/renderApp';
+import {
+  createFreshDevice,
+  renderOnboardingStep,
+  returnWithGrant,
+} from '../../test/support/onboarding';
+import { pressBack, pressButton, runAndSettle } from '../../test/support/renderApp';
 
 const RESTRICTED_HELP_TITLE = 'Is the setting restricted?';
 
@@ -12,7 +16,7 @@ describe.each([
   ['grayscale', /Grayscale is ready/, /Grayscale is not allowed yet/],
 ])('the %s step', (stepId, grantedText, failedText) => {
   it('opens its system page', async () => {
-    const { device } = await launchAtStep(stepId);
+    const { device } = await renderOnboardingStep(stepId);
 
     await pressButton('Grant');
 
@@ -20,7 +24,7 @@ describe.each([
   });
 
   it('confirms a grant on return', async () => {
-    const { device } = await launchAtStep(stepId);
+    const { device } = await renderOnboardingStep(stepId);
     await pressButton('Grant');
 
     await returnWithGrant(device, stepId);
@@ -30,10 +34,10 @@ describe.each([
   });
 
   it('can still be skipped after a return without the grant', async () => {
-    const { device } = await launchAtStep(stepId);
+    const { device } = await renderOnboardingStep(stepId);
     await pressButton('Grant');
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText(failedText)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
@@ -45,27 +49,27 @@ it.each([
   ['accessibility', 1],
   ['grayscale', 1],
 ])('gives the %s step %i Optional tags', async (stepId, expectedCount) => {
-  await launchAtStep(stepId);
+  await renderOnboardingStep(stepId);
 
   expect(screen.queryAllByText('Optional')).toHaveLength(expectedCount);
 });
 
 describe('usage access', () => {
   it('explains restricted settings after a failed try', async () => {
-    const { device } = await launchAtStep('usageAccess');
+    const { device } = await renderOnboardingStep('usageAccess');
     await pressButton('Grant');
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText(RESTRICTED_HELP_TITLE)).toBeOnTheScreen();
   });
 
   it('reports no failure while the status is still being read', async () => {
-    const { device } = await launchAtStep('usageAccess');
+    const { device } = await renderOnboardingStep('usageAccess');
     await pressButton('Grant');
     device.permissions.isGranted = () => new Promise(() => {});
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.queryByText(RESTRICTED_HELP_TITLE)).toBeNull();
   });
@@ -73,7 +77,7 @@ describe('usage access', () => {
 
 describe('accessibility', () => {
   it('shows the disclosure before any system page', async () => {
-    const { device } = await launchAtStep('accessibility');
+    const { device } = await renderOnboardingStep('accessibility');
 
     await pressButton('Grant');
 
@@ -82,7 +86,7 @@ describe('accessibility', () => {
   });
 
   it('returns to the step once the service is on', async () => {
-    const { device } = await launchAtStep('accessibility');
+    const { device } = await renderOnboardingStep('accessibility');
     await pressButton('Grant');
     await pressButton('Agree');
 
@@ -92,32 +96,32 @@ describe('accessibility', () => {
   });
 
   it('explains restricted settings after a failed try', async () => {
-    const { device } = await launchAtStep('accessibility');
+    const { device } = await renderOnboardingStep('accessibility');
     await pressButton('Grant');
     await pressButton('Agree');
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText(RESTRICTED_HELP_TITLE)).toBeOnTheScreen();
   });
 });
 
 describe('grayscale before Android 15', () => {
-  function launchOnAndroid14() {
+  function renderOnAndroid14() {
     const device = createFreshDevice();
     device.grayscale.setZenRuleSupported(false);
-    return launchAtStep('grayscale', device);
+    return renderOnboardingStep('grayscale', device);
   }
 
   it('shows the adb command instead of Grant', async () => {
-    await launchOnAndroid14();
+    await renderOnAndroid14();
 
     expect(screen.getByText(/WRITE_SECURE_SETTINGS/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Grant' })).toBeNull();
   });
 
   it('detects an adb grant without a resume', async () => {
-    const { device } = await launchOnAndroid14();
+    const { device } = await renderOnAndroid14();
     device.permissions.setGranted('grayscale', true);
 
     await runAndSettle(() => device.clock.advance(2000));
@@ -127,7 +131,7 @@ describe('grayscale before Android 15', () => {
 });
 
 it('opens Home when setup is closed', async () => {
-  await launchAtStep('notifications');
+  await renderOnboardingStep('notifications');
 
   await pressButton('Close');
 

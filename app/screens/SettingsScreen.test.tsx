@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFreshDevice, returnWithGrant } from '../../test/support/onboarding';
-import { pressButton, pressControl, renderApp, runAndSettle } from '../../test/support/renderApp';
+import { pressBack, pressButton, pressControl, renderApp } from '../../test/support/renderApp';
 import { createTestDevice } from '../../test/support/testDevice';
 
 async function openSettings(device = createTestDevice()) {
@@ -77,7 +77,7 @@ describe('Permissions', () => {
     const device = await openSettings(createFreshDevice());
     await pressButton('Turn on Usage access');
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText('Is the setting restricted?')).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe('Permissions', () => {
     await pressButton('Usage access, On');
     device.permissions.setGranted('usageAccess', false);
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByText('5 of 6 on')).toBeOnTheScreen();
     expect(screen.queryByText('Is the setting restricted?')).toBeNull();
@@ -110,7 +110,7 @@ describe('Run setup again', () => {
     const device = await openSettings();
     await pressButton('Run setup again');
 
-    await runAndSettle(device.systemNavigation.pressBack);
+    await pressBack(device);
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, runAndSettle } from '../../test/support/renderApp';
+import { pressBack, pressButton, pressControl, runAndSettle } from '../../test/support/renderApp';
 import { createUsageDevice, getHeading, openWellbeing } from '../../test/support/wellbeingScreen';
 
 async function openWithDelay(delayMs: number) {
@@ -65,7 +65,7 @@ describe('WellbeingScreen states', () => {
     const device = await openAccessSettings();
     device.permissions.setGranted('usageAccess', true);
 
-    await runAndSettle(() => device.systemNavigation.pressBack());
+    await pressBack(device);
 
     expect(getHeading('2 h')).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('WellbeingScreen states', () => {
   it('explains restricted settings on return without access', async () => {
     const device = await openAccessSettings();
 
-    await runAndSettle(() => device.systemNavigation.pressBack());
+    await pressBack(device);
 
     expect(screen.getByText('Usage access is still off.')).toBeOnTheScreen();
     expect(screen.getByText(/Allow restricted settings/)).toBeOnTheScreen();

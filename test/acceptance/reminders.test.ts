@@ -1,7 +1,8 @@
 import { MS_PER_MINUTE, toEpochMs } from '../../app/domain/time/timeOfDay';
 import { createTestHabit, createTestWaterHabit } from '../fixtures/habits';
-import { advanceTo, listDeliveryTimes, startWithHabit } from '../support/reminders';
-import { changeTimeZone, setTimeZone } from '../support/testDevice';
+import { startWithHabit } from '../support/habitRuntime';
+import { listDeliveryTimes } from '../support/reminders';
+import { advanceClockTo, changeTimeZone, setTimeZone } from '../support/testDevice';
 
 const habit = createTestHabit({ dailyTarget: 8, reminderTimes: ['18:00'] });
 
@@ -19,7 +20,7 @@ describe('habit reminders', () => {
     const water = createTestWaterHabit({ reminderTimes: ['15:00'] });
     const { device } = await startWithHabit(water, { '2027-01-21': 2000 });
 
-    advanceTo(device, '2027-01-21', '15:01');
+    advanceClockTo(device, '2027-01-21', '15:01');
 
     expect(listDeliveryTimes(device)).toEqual([]);
   });
@@ -34,7 +35,7 @@ describe('reminders with the process dead', () => {
     const { device } = await startWithHabit(habit, { '2027-01-21': entry });
     device.killProcess();
 
-    advanceTo(device, '2027-01-21', '23:59');
+    advanceClockTo(device, '2027-01-21', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(expectedTimes);
   });
@@ -47,7 +48,7 @@ describe('reminders with the process dead', () => {
     await runtime.waitUntilIdle();
     device.killProcess();
 
-    advanceTo(device, '2027-01-21', '23:59');
+    advanceClockTo(device, '2027-01-21', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-21 18:00']);
   });
@@ -57,7 +58,7 @@ describe('reminders with the process dead', () => {
     const { device } = await startWithHabit(habit, { '2027-01-18': 9 }, { nowMs });
     device.killProcess();
 
-    advanceTo(device, '2027-03-19', '23:59');
+    advanceClockTo(device, '2027-03-19', '23:59');
 
     const times = listDeliveryTimes(device);
     expect(times).toHaveLength(60);
@@ -70,7 +71,7 @@ describe('reminders with the process dead', () => {
     );
     device.killProcess();
 
-    advanceTo(device, '2027-01-28', '23:59');
+    advanceClockTo(device, '2027-01-28', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-24 18:00', '2027-01-27 18:00']);
   });
@@ -103,7 +104,7 @@ describe('reminders with the process dead', () => {
     const { device } = await startWithHabit({ ...habit, reminderTimes: [row.time] }, {}, { nowMs });
     device.killProcess();
 
-    advanceTo(device, row.lastDate, '23:59');
+    advanceClockTo(device, row.lastDate, '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(row.expectedTimes);
   });
@@ -114,7 +115,7 @@ describe('reminders with the process dead', () => {
     device.killProcess();
     changeTimeZone(device, 'America/New_York');
 
-    advanceTo(device, '2027-01-22', '23:59');
+    advanceClockTo(device, '2027-01-22', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-22 09:00']);
   });
@@ -122,10 +123,10 @@ describe('reminders with the process dead', () => {
   it('do not repeat on a date after the clock is set back', async () => {
     const { device } = await startWithHabit(habit);
     device.killProcess();
-    advanceTo(device, '2027-01-21', '18:30');
+    advanceClockTo(device, '2027-01-21', '18:30');
     device.clock.setTime(toEpochMs('2027-01-21', '17:00'));
 
-    advanceTo(device, '2027-01-22', '23:59');
+    advanceClockTo(device, '2027-01-22', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-21 18:00', '2027-01-22 18:00']);
   });
@@ -136,10 +137,10 @@ describe('reminders with the process dead', () => {
     { offMinutes: 70, expectedTimes: ['2027-01-22 18:00'] },
   ])('resume after the phone is off for $offMinutes min from 17:50', async (row) => {
     const { device } = await startWithHabit(habit);
-    advanceTo(device, '2027-01-21', '17:50');
+    advanceClockTo(device, '2027-01-21', '17:50');
     device.reboot(row.offMinutes * MS_PER_MINUTE);
 
-    advanceTo(device, '2027-01-22', '23:59');
+    advanceClockTo(device, '2027-01-22', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(row.expectedTimes);
   });
@@ -148,7 +149,7 @@ describe('reminders with the process dead', () => {
     const { device } = await startWithHabit({ ...habit, reminderTimes: ['15:00', '18:00'] });
     device.killProcess();
 
-    advanceTo(device, '2027-01-21', '23:59');
+    advanceClockTo(device, '2027-01-21', '23:59');
 
     expect(device.notifier.getShade()).toMatchObject([{ payload: { time: '18:00' } }]);
   });

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { createTestWaterHabit } from '../fixtures/habits';
 import { createTestTask } from '../fixtures/tasks';
 import { createDeviceWithHabit } from '../support/habitRuntime';
-import { advanceTo } from '../support/reminders';
 import { pressButton, pressControl, renderApp, runAndSettle } from '../support/renderApp';
 import { seedHabits } from '../support/seedHabits';
 import { createDeviceWithTasks } from '../support/seedTasks';
@@ -13,6 +12,7 @@ import {
   renderTasksScreen,
   swipeTaskLeft,
 } from '../support/taskScreens';
+import { advanceClockTo } from '../support/testDevice';
 
 async function deleteOnlyTask() {
   const task = createTestTask();
@@ -53,7 +53,7 @@ describe('the bell', () => {
     const water = createTestWaterHabit({ reminderTimes: ['15:00'] });
     const { device } = await renderApp(createDeviceWithHabit(water, { '2027-01-21': 2000 }));
 
-    await runAndSettle(() => advanceTo(device, '2027-01-21', '15:01'));
+    await runAndSettle(() => advanceClockTo(device, '2027-01-21', '15:01'));
 
     expect(queryBell()).toBeNull();
   });

@@ -11,7 +11,3 @@ export function openBlockedApp(page: Page, elapsedMs = 0) {
     device.systemNavigation.setForegroundPackage('com.example.clips');
   }, elapsedMs);
 }
-
-export function leaveSystemSettings(page: Page) {
-  return page.evaluate(() => window.tarnPreview.device.systemNavigation.pressBack());
-}

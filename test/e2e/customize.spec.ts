@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { selectOption, selectTab, WALLPAPER_POINT } from './customizePage';
+import { selectOption, WALLPAPER_POINT } from './customizePage';
 import { test } from './phone';
 
 test.describe('a long-press on Home', () => {
@@ -30,14 +30,14 @@ test.describe('Customize at 360x640', () => {
 
   test('has no accessibility violations', async ({ phone, page }) => {
     for (const tabName of ['Theme', 'Color', 'Font', 'Clock']) {
-      await selectTab(page, tabName);
+      await phone.selectTab(tabName);
 
       expect(await phone.listAccessibilityViolations()).toEqual([]);
     }
   });
 
   test('picks a color with a drag on the hue slider', async ({ phone, page }) => {
-    await selectTab(page, 'Color');
+    await phone.selectTab('Color');
 
     await phone.swipeFrom(page.getByRole('slider', { name: 'Hue' }), 40, 0);
 
@@ -45,7 +45,7 @@ test.describe('Customize at 360x640', () => {
   });
 
   test('picks a color with a tap at the edge of a 48 dp touch target', async ({ phone, page }) => {
-    await selectTab(page, 'Color');
+    await phone.selectTab('Color');
 
     await page.getByRole('slider', { name: 'Hue' }).tap({ position: { x: 160, y: 46 } });
 
@@ -53,7 +53,7 @@ test.describe('Customize at 360x640', () => {
   });
 
   test('brings the error of the hex field into view', async ({ phone, page }) => {
-    await selectTab(page, 'Color');
+    await phone.selectTab('Color');
     await phone.getField('Hex color').fill('#12');
 
     await phone.getField('Hex color').press('Enter');
@@ -65,7 +65,7 @@ test.describe('Customize at 360x640', () => {
     phone,
     page,
   }) => {
-    await selectTab(page, 'Clock');
+    await phone.selectTab('Clock');
 
     await selectOption(page, 'Stacked');
     await phone.pressHome();

@@ -39,6 +39,7 @@ async function createPhone(page: Page, testInfo: TestInfo) {
     getHeading: (name: string | RegExp) => page.getByRole('heading', { name, exact: true }),
     getField: (name: string) => page.getByRole('textbox', { name, exact: true }),
     tapButton: (name: string | RegExp) => getButton(name).tap(),
+    selectTab: (name: string) => page.getByRole('tab', { name, exact: true }).tap(),
 
     async openScenario(scenario: string, now = DEFAULT_NOW) {
       await page.goto(`/?scenario=${scenario}&now=${now}`);
@@ -68,6 +69,7 @@ async function createPhone(page: Page, testInfo: TestInfo) {
       await page.locator('dialog').waitFor({ state: 'detached' });
     },
 
+    pressBack: () => page.evaluate(() => window.tarnPreview.device.systemNavigation.pressBack()),
     pressHome: () => page.evaluate(() => window.tarnPreview.device.systemNavigation.pressHome()),
     advanceClock: (durationMs: number) =>
       page.evaluate((value) => window.tarnPreview.device.clock.advance(value), durationMs),

@@ -4,7 +4,7 @@ import { test } from './phone';
 test('Wellbeing has no accessibility violations with a bar selected', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.tapButton('Wellbeing');
-  await page.getByRole('tab', { name: 'Week' }).tap();
+  await phone.selectTab('Week');
 
   await phone.tapButton(/^Yesterday, /);
 
@@ -28,7 +28,7 @@ test('the grayscale card stays in position when screen time loads', async ({ pho
 test('the expanded list renders only the rows near the viewport', async ({ phone, page }) => {
   await phone.openScenario('maxLimits');
   await phone.tapButton('Wellbeing');
-  await page.getByRole('tab', { name: 'Month' }).tap();
+  await phone.selectTab('Month');
 
   await phone.tapButton(/^Show all \d{3} apps/);
 
@@ -40,7 +40,7 @@ test('the expanded list renders only the rows near the viewport', async ({ phone
 test('the list collapses right after it was expanded', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.tapButton('Wellbeing');
-  await page.getByRole('tab', { name: 'Month' }).tap();
+  await phone.selectTab('Month');
   await phone.tapButton(/^Show all/);
 
   await phone.tapButton(/^Show fewer/);

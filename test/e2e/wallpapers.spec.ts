@@ -7,7 +7,7 @@ test('the wallpaper picker with a photo has no accessibility violations', async 
   page,
 }) => {
   await phone.openScenario('noUserData');
-  await openWallpaperPicker(phone, page);
+  await openWallpaperPicker(phone);
 
   await choosePhoto(phone, page, 'assets/icon.png');
 

@@ -23,7 +23,7 @@ export function createDeviceWithHabit(
 export async function startWithHabit(...parameters: Parameters<typeof createDeviceWithHabit>) {
   const device = createDeviceWithHabit(...parameters);
   const runtime = await startRuntime(device);
-  return { device, runtime, actions: runtime.stores.habitActions };
+  return { device, runtime, habitActions: runtime.stores.habitActions };
 }
 
 export function readHabit({ stores }: AppRuntime, habitId: string) {

@@ -21,7 +21,7 @@ export async function runAndSettle(action: () => unknown = () => {}) {
 }
 
 /** Starts Tarn with the storage of `device` untouched, so an empty one opens Onboarding. */
-export async function launchApp(device: FakeDevice = createTestDevice()) {
+export async function renderAppFromStorage(device: FakeDevice = createTestDevice()) {
   if (!('isDetached' in screen)) {
     screen.unmount();
   }
@@ -43,7 +43,7 @@ function seedFinishedOnboarding(device: FakeDevice) {
 /** Starts Tarn on `device` at Home, with Onboarding done. Calling it again restarts the process. */
 export async function renderApp(device: FakeDevice = createTestDevice()) {
   seedFinishedOnboarding(device);
-  return launchApp(device);
+  return renderAppFromStorage(device);
 }
 
 /** Starts Tarn at Home, and returns a mock that is called for each React commit after start-up. */
@@ -73,6 +73,14 @@ export async function pressButton(name: string | RegExp) {
 export async function longPressControl(role: Role, name: string | RegExp) {
   const control = screen.getByRole(role, { name });
   await runAndSettle(() => fireEvent(control, 'longPress', PRESS_EVENT));
+}
+
+export async function pressBack(device: FakeDevice) {
+  await runAndSettle(device.systemNavigation.pressBack);
+}
+
+export async function pressHome(device: FakeDevice) {
+  await runAndSettle(device.systemNavigation.pressHome);
 }
 
 export async function enterText(label: string, text: string) {

@@ -1,5 +1,6 @@
 import { PERMISSION_IDS } from '../../app/domain/permissions/permission';
-import { toEpochMs } from '../../app/domain/time/timeOfDay';
+import type { DateKey } from '../../app/domain/time/calendar';
+import { type TimeOfDay, toEpochMs } from '../../app/domain/time/timeOfDay';
 import { createAppRuntime } from '../../app/runtime/createAppRuntime';
 import type { Collection } from '../../app/storage/collections';
 import { encodeValue } from '../../app/storage/envelope';
@@ -18,6 +19,11 @@ export function setTimeZone(timeZone: string) {
 export function changeTimeZone(device: FakeDevice, timeZone: string) {
   setTimeZone(timeZone);
   device.clock.reportTimeZoneChange();
+}
+
+/** Advances the clock to a local time, and fires the timers and alarms due until then. */
+export function advanceClockTo(device: FakeDevice, date: DateKey, time: TimeOfDay) {
+  device.clock.advanceTo(toEpochMs(date, time));
 }
 
 /** Returns a phone at 14:08 local time on Thursday 2027-01-21, with every permission granted. */

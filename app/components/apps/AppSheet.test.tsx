@@ -8,7 +8,7 @@ import {
   listFavoriteNames,
   openDrawer,
 } from '../../../test/support/launcherScreens';
-import { enterText, pressButton, renderApp, runAndSettle } from '../../../test/support/renderApp';
+import { enterText, pressButton, pressHome, renderApp } from '../../../test/support/renderApp';
 
 const CLIPS = createTestApp('Clips');
 
@@ -89,7 +89,7 @@ describe('favorites', () => {
     await openDrawer(device);
 
     await chooseAppAction('Bank', 'Add to Home');
-    await runAndSettle(device.systemNavigation.pressHome);
+    await pressHome(device);
 
     expect(listFavoriteNames()).toEqual(['Messages', 'Camera', 'Maps', 'Mail', 'Clips', 'Bank']);
   });

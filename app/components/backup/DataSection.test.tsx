@@ -7,7 +7,12 @@ import {
   createDeviceWithData,
   listTaskTitles,
 } from '../../../test/support/backup';
-import { launchApp, pressButton, renderApp, runAndSettle } from '../../../test/support/renderApp';
+import {
+  renderAppFromStorage,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../../../test/support/renderApp';
 import { createTestDevice } from '../../../test/support/testDevice';
 
 const BACKUP_TEXT = createTestBackupText({ tasks: createTestTasks(2) });
@@ -22,7 +27,7 @@ async function openSettings() {
 function renderWithEmptyStorage(snapshotText) {
   const device = createTestDevice();
   device.files.snapshotText = snapshotText;
-  return launchApp(device);
+  return renderAppFromStorage(device);
 }
 
 describe('DataSection', () => {

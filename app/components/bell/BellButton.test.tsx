@@ -9,7 +9,6 @@ import {
   TODAY,
 } from '../../../test/support/bellScreens';
 import { createDeviceWithHabit } from '../../../test/support/habitRuntime';
-import { advanceTo } from '../../../test/support/reminders';
 import {
   enterText,
   longPressControl,
@@ -22,6 +21,7 @@ import {
 import { seedHabits } from '../../../test/support/seedHabits';
 import { createDeviceWithTasks } from '../../../test/support/seedTasks';
 import { BELL_LABEL, queryBell } from '../../../test/support/taskScreens';
+import { advanceClockTo } from '../../../test/support/testDevice';
 import { MS_PER_HOUR } from '../../domain/time/timeOfDay';
 
 async function clearBell() {
@@ -35,7 +35,7 @@ describe('the bell', () => {
     seedHabits(device, [createTestWaterHabit({ reminderTimes: ['14:09'] })]);
     const handleCommit = await renderProfiledApp(device);
 
-    await runAndSettle(() => advanceTo(device, TODAY, '14:09'));
+    await runAndSettle(() => advanceClockTo(device, TODAY, '14:09'));
 
     expect(queryBell()).toHaveAccessibleName('2 items need attention');
     expect(handleCommit).toHaveBeenCalledTimes(1);
@@ -46,7 +46,7 @@ describe('the bell', () => {
       createDeviceWithTasks([createTestTask({ dueDate: '2027-01-22' })]),
     );
 
-    await runAndSettle(() => advanceTo(device, '2027-01-22', '00:00'));
+    await runAndSettle(() => advanceClockTo(device, '2027-01-22', '00:00'));
 
     expect(queryBell()).toHaveAccessibleName('1 item needs attention');
   });
@@ -78,7 +78,7 @@ describe('the bell after Clear all', () => {
     const { device } = await renderPendingWater();
     await clearBell();
 
-    await runAndSettle(() => advanceTo(device, TODAY, time));
+    await runAndSettle(() => advanceClockTo(device, TODAY, time));
 
     expect(queryBell() !== null).toBe(isVisible);
   });
@@ -137,7 +137,7 @@ describe('the bell after Clear all', () => {
   it('stores no dismissal of an earlier day', async () => {
     const { device, runtime } = await renderPendingWater();
     await clearBell();
-    await runAndSettle(() => advanceTo(device, '2027-01-22', '09:00'));
+    await runAndSettle(() => advanceClockTo(device, '2027-01-22', '09:00'));
 
     await clearBell();
 

@@ -4,6 +4,7 @@ import {
   enterText,
   longPressControl,
   pressButton,
+  pressHome,
   renderApp,
   runAndSettle,
 } from '../../../test/support/renderApp';
@@ -83,7 +84,7 @@ describe('a typed count', () => {
     const device = await openReadSheet();
     await enterText('Count', '42');
 
-    await runAndSettle(() => device.systemNavigation.pressHome());
+    await pressHome(device);
 
     expect(screen.getByText('42 / 8 pages')).toBeOnTheScreen();
   });

@@ -5,8 +5,7 @@ import {
   startWithData,
 } from '../../../test/support/backup';
 import { readDay } from '../../../test/support/habitRuntime';
-import { advanceTo } from '../../../test/support/reminders';
-import { startRuntime } from '../../../test/support/testDevice';
+import { advanceClockTo, startRuntime } from '../../../test/support/testDevice';
 
 const HABIT = createTestHabit();
 
@@ -16,7 +15,7 @@ async function createDamagedDevice(key) {
   const { device, runtime } = await startWithData({ habits: [HABIT], habitLogs });
   await backgroundAndResume(device, runtime);
   device.killProcess();
-  advanceTo(device, '2027-01-22', '08:00');
+  advanceClockTo(device, '2027-01-22', '08:00');
   device.keyValueStorage.valuesByKey.set(key, '{"schemaVersion":1,"da');
   return device;
 }

@@ -8,8 +8,7 @@ import {
   startWithData,
 } from '../../../test/support/backup';
 import { failEveryRead } from '../../../test/support/habitRuntime';
-import { advanceTo } from '../../../test/support/reminders';
-import { createTestDevice, startRuntime } from '../../../test/support/testDevice';
+import { advanceClockTo, createTestDevice, startRuntime } from '../../../test/support/testDevice';
 
 const SNAPSHOT_TEXT = createTestBackupText({ tasks: [createTestTask({ title: 'Earlier' })] });
 
@@ -51,7 +50,7 @@ describe('the daily snapshot', () => {
     const { device, runtime } = await startWithData();
     await backgroundAndResume(device, runtime);
     await enterNewData(runtime);
-    advanceTo(device, date, '23:00');
+    advanceClockTo(device, date, '23:00');
 
     await backgroundAndResume(device, await startRuntime(device));
 

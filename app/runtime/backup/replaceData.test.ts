@@ -14,8 +14,8 @@ import {
   startFocusSession,
 } from '../../../test/support/focusRuntime';
 import { failEveryRead, readDay } from '../../../test/support/habitRuntime';
-import { advanceTo, listDeliveryTimes } from '../../../test/support/reminders';
-import { startRuntime } from '../../../test/support/testDevice';
+import { listDeliveryTimes } from '../../../test/support/reminders';
+import { advanceClockTo, startRuntime } from '../../../test/support/testDevice';
 import { WATER_HABIT_ID } from '../../domain/habits/waterHabit';
 import { getBackupData } from './exportData';
 import { resetData, restoreData } from './replaceData';
@@ -50,13 +50,13 @@ describe.each([
 
     await replaceData(runtime);
 
-    advanceTo(device, '2027-01-21', '19:00');
+    advanceClockTo(device, '2027-01-21', '19:00');
     expect(listDeliveryTimes(device)).toEqual([]);
   });
 
   it('empties the shade', async () => {
     const { device, runtime } = await startWithData(OLD_DATA);
-    advanceTo(device, '2027-01-21', '18:01');
+    advanceClockTo(device, '2027-01-21', '18:01');
 
     await replaceData(runtime);
 
@@ -76,7 +76,7 @@ describe.each([
 
     await replaceData(runtime);
 
-    advanceTo(device, '2027-01-21', '15:00');
+    advanceClockTo(device, '2027-01-21', '15:00');
     expect(listAlertTimes(device)).toEqual([]);
   });
 
@@ -147,7 +147,7 @@ describe('restoreData', () => {
 
     await restoreBackupText(runtime, createTestBackupText({ habits: [HABIT] }));
 
-    advanceTo(device, '2027-01-21', '19:00');
+    advanceClockTo(device, '2027-01-21', '19:00');
     expect(listDeliveryTimes(device)).toEqual(['2027-01-21 18:00']);
   });
 });

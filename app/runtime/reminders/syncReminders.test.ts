@@ -1,6 +1,7 @@
 import { createTestHabit } from '../../../test/fixtures/habits';
-import { advanceTo, listDeliveryTimes, startWithHabit } from '../../../test/support/reminders';
-import { startRuntime } from '../../../test/support/testDevice';
+import { startWithHabit } from '../../../test/support/habitRuntime';
+import { listDeliveryTimes } from '../../../test/support/reminders';
+import { advanceClockTo, startRuntime } from '../../../test/support/testDevice';
 import { toEpochMs } from '../../domain/time/timeOfDay';
 
 const ADD_ONE = { type: 'addUnits', unitCount: 1 };
@@ -25,7 +26,7 @@ describe('the reminders sync', () => {
     ...removals,
   ])('withdraws the notification of a habit that is %s', async (_state, changeHabit) => {
     const { device, runtime, habitActions } = await startWithHabit(habit, { '2027-01-21': 7 });
-    advanceTo(device, '2027-01-21', '18:05');
+    advanceClockTo(device, '2027-01-21', '18:05');
 
     await changeHabit(habitActions);
     await runtime.waitUntilIdle();
@@ -38,7 +39,7 @@ describe('the reminders sync', () => {
     'withdraws the notification of 2027-01-21 when %s is completed after midnight',
     async (date) => {
       const { device, runtime, habitActions } = await startWithHabit(habit);
-      advanceTo(device, '2027-01-22', '08:00');
+      advanceClockTo(device, '2027-01-22', '08:00');
 
       await habitActions.changeDay(habit.id, { type: 'complete' }, date);
       await runtime.waitUntilIdle();
@@ -54,7 +55,7 @@ describe('the reminders sync', () => {
     await runtime.waitUntilIdle();
     device.reboot();
 
-    advanceTo(device, '2027-01-23', '00:00');
+    advanceClockTo(device, '2027-01-23', '00:00');
 
     expect(listDeliveryTimes(device)).toEqual([]);
     expect(await device.notifier.listScheduled()).toEqual([]);
@@ -100,7 +101,7 @@ describe('the reminders sync', () => {
     device.clock.clearAlarms();
     await startRuntime(device);
 
-    advanceTo(device, '2027-01-21', '23:59');
+    advanceClockTo(device, '2027-01-21', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-21 18:00']);
   });
@@ -112,7 +113,7 @@ describe('the reminders sync', () => {
       readKey === key ? Promise.reject(new Error('disk I/O error')) : getItem(readKey);
     await startRuntime(device);
 
-    advanceTo(device, '2027-01-22', '23:59');
+    advanceClockTo(device, '2027-01-22', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-22 18:00']);
   });
@@ -124,7 +125,7 @@ describe('the reminders sync', () => {
 
     runtime.stores.habitActions.setReminderTimes(habit.id, ['19:00']);
     await runtime.waitUntilIdle();
-    advanceTo(device, '2027-01-21', '23:59');
+    advanceClockTo(device, '2027-01-21', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual(['2027-01-21 19:00']);
   });
@@ -134,7 +135,7 @@ describe('the reminders sync', () => {
 
     device.clock.setTime(toEpochMs('2027-01-20', '14:00'));
     await runtime.waitUntilIdle();
-    advanceTo(device, '2027-01-20', '23:59');
+    advanceClockTo(device, '2027-01-20', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual([]);
   });
@@ -165,14 +166,14 @@ describe('the reminders sync without a permission', () => {
     const { device, runtime } = await startWithHabit(habit, {}, { grantedPermissionIds });
     await changePermissionInSettings(device, runtime, id, isGranted);
 
-    advanceTo(device, '2027-01-21', '23:59');
+    advanceClockTo(device, '2027-01-21', '23:59');
 
     expect(listDeliveryTimes(device)).toEqual([expectedTime]);
   });
 
   it('delivers an overdue inexact reminder that a start reschedules', async () => {
     const { device } = await startWithHabit(habit, {}, { grantedPermissionIds: ['notifications'] });
-    advanceTo(device, '2027-01-21', '18:05');
+    advanceClockTo(device, '2027-01-21', '18:05');
 
     await startRuntime(device);
 

@@ -26,9 +26,9 @@ describe('changeDay', () => {
     [2250, { type: 'complete' }, 2250],
     [830, { type: 'setSkipped', isSkipped: true }, 830],
   ])('changes %i ml of water by %j to %i ml', async (amount, change, expectedAmount) => {
-    const { runtime, actions } = await startWithHabit(water, { [TODAY]: amount });
+    const { runtime, habitActions } = await startWithHabit(water, { [TODAY]: amount });
 
-    await actions.changeDay(water.id, change);
+    await habitActions.changeDay(water.id, change);
 
     expect(readDay(runtime, water.id).amount).toBe(expectedAmount);
   });
@@ -38,9 +38,9 @@ describe('changeDay', () => {
     [7, true],
     [8, false],
   ])('reports a tap at %i / 8 as reaching the target: %s', async (count, didReachTarget) => {
-    const { actions } = await startWithHabit(habit, { [TODAY]: count });
+    const { habitActions } = await startWithHabit(habit, { [TODAY]: count });
 
-    const result = await actions.changeDay(habit.id, ADD_ONE);
+    const result = await habitActions.changeDay(habit.id, ADD_ONE);
 
     expect(result).toMatchObject({ isApplied: true, didReachTarget });
   });
@@ -53,26 +53,26 @@ describe('changeDay', () => {
     [3, { type: 'setCount', count: 2.5 }],
     [3, { type: 'setCount', count: NaN }],
   ])('refuses to change a count of %i by %j', async (count, change) => {
-    const { runtime, actions } = await startWithHabit(habit, { [TODAY]: count });
+    const { runtime, habitActions } = await startWithHabit(habit, { [TODAY]: count });
 
-    const result = await actions.changeDay(habit.id, change);
+    const result = await habitActions.changeDay(habit.id, change);
 
     expect(result).toMatchObject({ isApplied: false, reason: 'countOutOfRange' });
     expect(readDay(runtime, habit.id).count).toBe(count);
   });
 
   it('refuses a future date', async () => {
-    const { actions } = await startWithHabit(habit);
+    const { habitActions } = await startWithHabit(habit);
 
-    const result = await actions.changeDay(habit.id, ADD_ONE, '2027-01-22');
+    const result = await habitActions.changeDay(habit.id, ADD_ONE, '2027-01-22');
 
     expect(result).toMatchObject({ isApplied: false, reason: 'futureDate' });
   });
 
   it('refuses an unknown habit', async () => {
-    const { actions } = await startWithHabit(water);
+    const { habitActions } = await startWithHabit(water);
 
-    const result = await actions.changeDay(habit.id, ADD_ONE);
+    const result = await habitActions.changeDay(habit.id, ADD_ONE);
 
     expect(result).toMatchObject({ isApplied: false, reason: 'habitNotFound' });
   });
@@ -89,28 +89,28 @@ describe('changeDay', () => {
 
   it('repairs the streak as soon as yesterday is corrected', async () => {
     const entries = { ...repeatAmount(8, '2027-01-15', 5), '2027-01-20': 7 };
-    const { runtime, actions } = await startWithHabit(habit, entries);
+    const { runtime, habitActions } = await startWithHabit(habit, entries);
 
-    await actions.changeDay(habit.id, { type: 'setCount', count: 8 }, '2027-01-20');
+    await habitActions.changeDay(habit.id, { type: 'setCount', count: 8 }, '2027-01-20');
 
     expect(readDetail(runtime, habit.id).currentStreak).toBe(6);
   });
 
   it('stores an earlier start date and its log in one write', async () => {
-    const { device, runtime, actions } = await startWithHabit(habit);
+    const { device, runtime, habitActions } = await startWithHabit(habit);
     const multiSet = jest.spyOn(device.keyValueStorage, 'multiSet');
 
-    await actions.changeDay(habit.id, ADD_ONE, '2026-12-30');
+    await habitActions.changeDay(habit.id, ADD_ONE, '2026-12-30');
 
     expect(readHabit(runtime, habit.id).startDate).toBe('2026-12-30');
     expect(multiSet.mock.calls[0][0].map(([key]) => key)).toEqual(['habits', 'habitLogs/2026-12']);
   });
 
   it('stores all of 50 taps made while writes are slow', async () => {
-    const { device, runtime, actions } = await startWithHabit(habit);
+    const { device, runtime, habitActions } = await startWithHabit(habit);
     device.keyValueStorage.setWriteDelay(500);
 
-    await Promise.all(Array.from({ length: 50 }, () => actions.changeDay(habit.id, ADD_ONE)));
+    await Promise.all(Array.from({ length: 50 }, () => habitActions.changeDay(habit.id, ADD_ONE)));
     device.keyValueStorage.setWriteDelay(0);
     device.clock.advance(500);
     await runtime.waitUntilIdle();
@@ -121,14 +121,14 @@ describe('changeDay', () => {
 
 describe('undoDayChange', () => {
   it('removes only the volume of its own change after later taps', async () => {
-    const { runtime, actions } = await startWithHabit(water);
+    const { runtime, habitActions } = await startWithHabit(water);
     const [canResult] = await Promise.all([
-      actions.changeDay(water.id, { type: 'addAmount', amount: 330 }),
-      actions.changeDay(water.id, ADD_ONE),
-      actions.changeDay(water.id, ADD_ONE),
+      habitActions.changeDay(water.id, { type: 'addAmount', amount: 330 }),
+      habitActions.changeDay(water.id, ADD_ONE),
+      habitActions.changeDay(water.id, ADD_ONE),
     ]);
 
-    actions.undoDayChange(canResult.undo);
+    habitActions.undoDayChange(canResult.undo);
 
     expect(readDay(runtime, water.id).amount).toBe(500);
   });
@@ -139,29 +139,29 @@ describe('undoDayChange', () => {
     { type: 'setCount', count: 4 },
     { type: 'setSkipped', isSkipped: true },
   ])('restores part of a glass after %j', async (change) => {
-    const { runtime, actions } = await startWithHabit(water, { [TODAY]: 100 });
-    const { undo } = await actions.changeDay(water.id, change);
+    const { runtime, habitActions } = await startWithHabit(water, { [TODAY]: 100 });
+    const { undo } = await habitActions.changeDay(water.id, change);
 
-    actions.undoDayChange(undo);
+    habitActions.undoDayChange(undo);
 
     expect(readDay(runtime, water.id)).toMatchObject({ amount: 100, status: 'partial' });
   });
 
   it('restores the start date that the change moved', async () => {
-    const { runtime, actions } = await startWithHabit(habit);
-    const { undo } = await actions.changeDay(habit.id, ADD_ONE, '2026-11-05');
+    const { runtime, habitActions } = await startWithHabit(habit);
+    const { undo } = await habitActions.changeDay(habit.id, ADD_ONE, '2026-11-05');
 
-    actions.undoDayChange(undo);
+    habitActions.undoDayChange(undo);
 
     expect(readHabit(runtime, habit.id).startDate).toBe('2027-01-01');
   });
 
   it('keeps the start date at a day that was filled in since', async () => {
-    const { runtime, actions } = await startWithHabit(habit);
-    const { undo } = await actions.changeDay(habit.id, ADD_ONE, '2026-11-05');
-    await actions.changeDay(habit.id, ADD_ONE, '2026-12-10');
+    const { runtime, habitActions } = await startWithHabit(habit);
+    const { undo } = await habitActions.changeDay(habit.id, ADD_ONE, '2026-11-05');
+    await habitActions.changeDay(habit.id, ADD_ONE, '2026-12-10');
 
-    actions.undoDayChange(undo);
+    habitActions.undoDayChange(undo);
 
     expect(readHabit(runtime, habit.id).startDate).toBe('2026-12-10');
   });

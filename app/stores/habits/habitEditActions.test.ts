@@ -25,14 +25,14 @@ async function startWithHabits(habits, logsByMonth = {}) {
   const device = createTestDevice();
   seedHabits(device, habits, logsByMonth);
   const { stores } = await startRuntime(device);
-  return { device, stores, actions: stores.habitActions };
+  return { device, stores, habitActions: stores.habitActions };
 }
 
 describe('createHabit', () => {
   it('stores a habit that starts today', async () => {
-    const { device, actions } = await startWithHabit(water);
+    const { device, habitActions } = await startWithHabit(water);
 
-    const { habitId } = actions.createHabit(createEditedFields(habit));
+    const { habitId } = habitActions.createHabit(createEditedFields(habit));
 
     const storedHabit = readHabit(await startRuntime(device), habitId);
     expect(storedHabit).toMatchObject({ name: 'Read', startDate: '2027-01-21', builtIn: false });
@@ -47,9 +47,9 @@ describe('createHabit', () => {
     'checks the limits beside water and %i other habits',
     async (length, reminderTimes, reason) => {
       const habits = Array.from({ length }, () => createTestHabit({ reminderTimes }));
-      const { actions } = await startWithHabits([water, ...habits]);
+      const { habitActions } = await startWithHabits([water, ...habits]);
 
-      const result = actions.createHabit(createEditedFields(habit, { reminderTimes }));
+      const result = habitActions.createHabit(createEditedFields(habit, { reminderTimes }));
 
       expect(result.reason).toBe(reason);
     },
@@ -63,12 +63,12 @@ describe('editHabit', () => {
   ])(
     'leaves ten days at %i / 6 alone when the target becomes %i',
     async (count, dailyTarget, streak) => {
-      const { runtime, actions } = await startWithHabit(
+      const { runtime, habitActions } = await startWithHabit(
         habit,
         repeatAmount(count, '2027-01-11', 10),
       );
 
-      actions.editHabit(habit.id, createEditedFields(habit, { dailyTarget }));
+      habitActions.editHabit(habit.id, createEditedFields(habit, { dailyTarget }));
 
       expect(readDetail(runtime, habit.id).currentStreak).toBe(streak);
       expect(readDay(runtime, habit.id).target).toBe(dailyTarget);
@@ -79,10 +79,10 @@ describe('editHabit', () => {
     [9, [6, 9]],
     [6, [6]],
   ])('replaces a revision of the same day with target %i', async (dailyTarget, expectedTargets) => {
-    const { runtime, actions } = await startWithHabit(habit);
-    actions.editHabit(habit.id, createEditedFields(habit, { dailyTarget: 8 }));
+    const { runtime, habitActions } = await startWithHabit(habit);
+    habitActions.editHabit(habit.id, createEditedFields(habit, { dailyTarget: 8 }));
 
-    actions.editHabit(habit.id, createEditedFields(habit, { dailyTarget }));
+    habitActions.editHabit(habit.id, createEditedFields(habit, { dailyTarget }));
 
     const { revisions } = readHabit(runtime, habit.id);
     expect(revisions.map((revision) => revision.dailyTarget)).toEqual(expectedTargets);
@@ -90,19 +90,19 @@ describe('editHabit', () => {
 
   it('keeps a filled-in day met when a habit is edited on its first day', async () => {
     const newHabit = createTestHabit({ startDate: '2027-01-21' });
-    const { runtime, actions } = await startWithHabit(newHabit);
-    await actions.changeDay(newHabit.id, { type: 'complete' }, '2027-01-20');
+    const { runtime, habitActions } = await startWithHabit(newHabit);
+    await habitActions.changeDay(newHabit.id, { type: 'complete' }, '2027-01-20');
 
-    actions.editHabit(newHabit.id, createEditedFields(newHabit, { dailyTarget: 5 }));
+    habitActions.editHabit(newHabit.id, createEditedFields(newHabit, { dailyTarget: 5 }));
 
     expect(readDay(runtime, newHabit.id, '2027-01-20').status).toBe('done');
   });
 
   it('keeps the logged volume when the glass size changes', async () => {
     const entries = { '2027-01-20': 830, '2027-01-21': 830 };
-    const { runtime, actions } = await startWithHabit(water, entries);
+    const { runtime, habitActions } = await startWithHabit(water, entries);
 
-    actions.editHabit(water.id, createEditedFields(water, { amountPerUnit: 400 }));
+    habitActions.editHabit(water.id, createEditedFields(water, { amountPerUnit: 400 }));
 
     expect(readDay(runtime, water.id, '2027-01-20')).toMatchObject({ count: 3, amount: 830 });
     expect(readDay(runtime, water.id)).toMatchObject({ count: 2, amount: 830 });
@@ -111,14 +111,14 @@ describe('editHabit', () => {
 
 describe('setPaused', () => {
   it('keeps the streak across a pause', async () => {
-    const { device, runtime, actions } = await startWithHabit(
+    const { device, runtime, habitActions } = await startWithHabit(
       habit,
       repeatAmount(6, '2027-01-18', 3),
     );
-    actions.setPaused(habit.id, true);
+    habitActions.setPaused(habit.id, true);
     device.clock.setTime(toEpochMs('2027-04-01', '09:00'));
 
-    actions.setPaused(habit.id, false);
+    habitActions.setPaused(habit.id, false);
 
     expect(readDetail(runtime, habit.id)).toMatchObject({
       currentStreak: 3,
@@ -129,9 +129,9 @@ describe('setPaused', () => {
 
 describe('setReminderTimes', () => {
   it('refuses an eleventh time', async () => {
-    const { actions } = await startWithHabit(habit);
+    const { habitActions } = await startWithHabit(habit);
 
-    const result = actions.setReminderTimes(habit.id, [...TEN_TIMES, '18:00']);
+    const result = habitActions.setReminderTimes(habit.id, [...TEN_TIMES, '18:00']);
 
     expect(result.message).toBe('A habit can have up to 10 reminders.');
   });
@@ -143,13 +143,13 @@ describe('moveHabit', () => {
     [0, ['Read', 'Water', 'Walk']],
     [2, ['Water', 'Walk', 'Read']],
   ])('moves a habit to index %i', async (toIndex, expectedNames) => {
-    const { stores, actions } = await startWithHabits([
+    const { stores, habitActions } = await startWithHabits([
       water,
       habit,
       createTestHabit({ name: 'Walk' }),
     ]);
 
-    actions.moveHabit(habit.id, toIndex);
+    habitActions.moveHabit(habit.id, toIndex);
 
     expect(stores.habits.getState().data.map(({ name }) => name)).toEqual(expectedNames);
   });
@@ -161,10 +161,10 @@ describe('deleteHabit', () => {
       [habit.id]: { '2026-12-31': 6, '2027-01-02': 'skipped' },
       [water.id]: { '2027-01-02': 250 },
     });
-    const { device, stores, actions } = await startWithHabits([water, habit], logs);
+    const { device, stores, habitActions } = await startWithHabits([water, habit], logs);
     const multiSet = jest.spyOn(device.keyValueStorage, 'multiSet');
 
-    await actions.deleteHabit(habit.id);
+    await habitActions.deleteHabit(habit.id);
 
     const writtenKeys = multiSet.mock.calls[0][0].map(([key]) => key);
     expect(writtenKeys.sort()).toEqual(['habitLogs/2026-12', 'habitLogs/2027-01', 'habits']);
@@ -176,9 +176,9 @@ describe('deleteHabit', () => {
   });
 
   it('refuses water', async () => {
-    const { actions } = await startWithHabit(water);
+    const { habitActions } = await startWithHabit(water);
 
-    const result = await actions.deleteHabit(water.id);
+    const result = await habitActions.deleteHabit(water.id);
 
     expect(result.reason).toBe('builtInHabit');
   });

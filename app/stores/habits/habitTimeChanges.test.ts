@@ -10,11 +10,11 @@ describe('daylight saving time in Europe/Berlin', () => {
   beforeEach(() => setTimeZone('Europe/Berlin'));
 
   it('counts each date once around the 25-hour day', async () => {
-    const { device, runtime, actions } = await startWithHabit(habit);
+    const { device, runtime, habitActions } = await startWithHabit(habit);
 
     for (const date of ['2027-10-30', '2027-10-31', '2027-11-01']) {
       device.clock.setTime(toEpochMs(date, '23:30'));
-      await actions.changeDay(habit.id, { type: 'complete' });
+      await habitActions.changeDay(habit.id, { type: 'complete' });
     }
 
     const { currentStreak, last7Days } = readDetail(runtime, habit.id);
@@ -25,10 +25,10 @@ describe('daylight saving time in Europe/Berlin', () => {
 
   it('edits the 23-hour day as yesterday at 00:30', async () => {
     const nowMs = toEpochMs('2027-03-29', '00:30');
-    const { runtime, actions } = await startWithHabit(habit, {}, { nowMs });
+    const { runtime, habitActions } = await startWithHabit(habit, {}, { nowMs });
     const yesterday = readDetail(runtime, habit.id).last7Days.at(-2);
 
-    await actions.changeDay(habit.id, ADD_ONE, yesterday.date);
+    await habitActions.changeDay(habit.id, ADD_ONE, yesterday.date);
 
     expect(readDay(runtime, habit.id, '2027-03-28').count).toBe(1);
   });
@@ -77,8 +77,8 @@ describe('travel from 01-09 in Singapore to 01-08 in Los Angeles', () => {
   });
 
   it('lets a resume on 01-08 replace a pause dated 01-09', async () => {
-    const { device, actions } = await startInSingapore(habit);
-    actions.setPaused(habit.id, true);
+    const { device, habitActions } = await startInSingapore(habit);
+    habitActions.setPaused(habit.id, true);
     const runtime = await restartInLosAngeles(device);
 
     runtime.stores.habitActions.setPaused(habit.id, false);
@@ -105,11 +105,11 @@ describe.each([
   });
 
   it.each([true, false])('logs on the new day when isActive was %s', async (isActive) => {
-    const { device, runtime, actions } = await startBeforeMidnight();
+    const { device, runtime, habitActions } = await startBeforeMidnight();
     device.lifecycle.setActive(isActive);
     device.clock.advanceTo(toEpochMs(nextDate, '00:01'));
 
-    await actions.changeDay(habit.id, ADD_ONE);
+    await habitActions.changeDay(habit.id, ADD_ONE);
 
     expect(readDay(runtime, habit.id, nextDate).count).toBe(1);
     expect(readDay(runtime, habit.id, date).count).toBe(5);

@@ -1,4 +1,4 @@
-import { leaveSystemSettings, openBlockedApp } from '../blockingPage';
+import { openBlockedApp } from '../blockingPage';
 import { test } from '../phone';
 
 test('block list', async ({ phone, page }) => {
@@ -41,7 +41,7 @@ test('accessibility disclosure', async ({ phone, page }) => {
   await phone.tapButton('Turn on the accessibility service');
   await phone.saveScreenshot('disclosure');
   await phone.tapButton('Agree');
-  await leaveSystemSettings(page);
+  await phone.pressBack();
   await phone.saveScreenshot('disclosure-failed');
 });
 

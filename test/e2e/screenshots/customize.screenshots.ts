@@ -1,4 +1,4 @@
-import { selectOption, selectTab, WALLPAPER_POINT } from '../customizePage';
+import { selectOption, WALLPAPER_POINT } from '../customizePage';
 import { test } from '../phone';
 
 /** Has wide digits, and the longest phrase of the word clock. */
@@ -8,7 +8,7 @@ test('customize tabs', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.longPressOn(WALLPAPER_POINT);
   for (const tabName of ['Theme', 'Font', 'Clock', 'Color']) {
-    await selectTab(page, tabName);
+    await phone.selectTab(tabName);
     await phone.saveScreenshot(`customize-${tabName.toLowerCase()}`);
   }
   await phone.getField('Hex color').fill('#FFEE88');
@@ -21,9 +21,9 @@ test('home on a dark wallpaper with Auto', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.longPressOn(WALLPAPER_POINT);
   await page.getByRole('switch', { name: 'Auto' }).tap();
-  await selectTab(page, 'Clock');
+  await phone.selectTab('Clock');
   await selectOption(page, 'Stacked');
-  await selectTab(page, 'Wallpaper');
+  await phone.selectTab('Wallpaper');
   await selectOption(page, 'Aurora');
   await phone.pressHome();
   await phone.saveScreenshot('home-auto');
@@ -34,12 +34,12 @@ for (const tabName of ['Theme', 'Font', 'Clock']) {
     test.slow();
     await phone.openScenario('sampleData', WIDEST_TIME);
     await phone.longPressOn(WALLPAPER_POINT);
-    await selectTab(page, tabName);
+    await phone.selectTab(tabName);
     const optionNames = await page
       .getByRole('radio')
       .evaluateAll((options) => options.map((option) => option.ariaLabel));
     for (const optionName of optionNames) {
-      await selectTab(page, tabName);
+      await phone.selectTab(tabName);
       await selectOption(page, optionName);
       await phone.pressHome();
       await phone.saveScreenshot(

@@ -40,7 +40,7 @@ test('existing habits', async ({ page, phone }) => {
   await phone.tapButton(/^Water,/);
   await phone.tapButton('Edit Water');
   await phone.saveScreenshot('habit-editor-water');
-  await page.getByRole('tab', { name: 'fl oz' }).tap();
+  await phone.selectTab('fl oz');
   await phone.saveScreenshot('habit-editor-water-fl-oz');
 
   await phone.pressHome();

@@ -1,33 +1,29 @@
 import { test } from '../phone';
 
-function selectTab(page, name: string) {
-  return page.getByRole('tab', { name }).tap();
-}
-
 test('screen time periods', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
   await phone.tapButton('Wellbeing');
   await phone.saveScreenshot('usage-day');
   await phone.tapButton(/^03:00 to/);
   await phone.saveScreenshot('usage-day-selected');
-  await selectTab(page, 'Week');
+  await phone.selectTab('Week');
   await phone.saveScreenshot('usage-week');
   await phone.tapButton(/^Saturday/);
   await phone.saveScreenshot('usage-week-selected');
-  await selectTab(page, 'Month');
+  await phone.selectTab('Month');
   await phone.saveScreenshot('usage-month');
 });
 
 test('screen time states', async ({ phone, page }) => {
   await phone.openScenario('maxLimits');
   await phone.tapButton('Wellbeing');
-  await selectTab(page, 'Month');
+  await phone.selectTab('Month');
   await phone.tapButton(/^Show all/);
   await page.getByRole('group', { name: /%/ }).nth(10).scrollIntoViewIfNeeded();
   await phone.saveScreenshot('usage-max-limits');
 
   await page.evaluate(() => window.tarnPreview.device.usageSource.delayNextQuery(60_000));
-  await selectTab(page, 'Day');
+  await phone.selectTab('Day');
   await phone.saveScreenshot('usage-loading');
   await phone.advanceClock(5000);
   await phone.saveScreenshot('usage-slow');
@@ -41,18 +37,18 @@ test('screen time states', async ({ phone, page }) => {
       })),
     })),
   );
-  await selectTab(page, 'Week');
+  await phone.selectTab('Week');
   await phone.saveScreenshot('usage-week-partial');
-  await selectTab(page, 'Day');
+  await phone.selectTab('Day');
   await phone.saveScreenshot('usage-empty');
 
   await page.evaluate(() => window.tarnPreview.device.usageSource.failNextQuery());
-  await selectTab(page, 'Week');
+  await phone.selectTab('Week');
   await phone.saveScreenshot('usage-failed');
 
   await phone.setPermission('usageAccess', false);
   await phone.saveScreenshot('usage-denied');
   await phone.tapButton('Grant usage access');
-  await page.evaluate(() => window.tarnPreview.device.systemNavigation.pressBack());
+  await phone.pressBack();
   await phone.saveScreenshot('usage-restricted');
 });

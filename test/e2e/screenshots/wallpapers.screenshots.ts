@@ -15,7 +15,7 @@ test('Home with each static wallpaper', async ({ phone, page }) => {
 
 test('picker and photo', async ({ phone, page }) => {
   await phone.openScenario('sampleData');
-  await openWallpaperPicker(phone, page);
+  await openWallpaperPicker(phone);
   await phone.saveScreenshot('wallpapers-picker');
   await choosePhoto(phone, page, 'package.json');
   await phone.getText(/^That photo could not be used/).waitFor();
