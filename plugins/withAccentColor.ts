@@ -6,7 +6,7 @@ import {
   withAndroidStyles,
 } from 'expo/config-plugins';
 
-interface Options {
+interface AccentColorOptions {
   lightColor: string;
   darkColor: string;
 }
@@ -14,7 +14,10 @@ interface Options {
 const { Colors, Styles } = AndroidConfig;
 const COLOR_NAME = 'colorAccent';
 
-const withColorResources: ConfigPlugin<Options> = (config, { lightColor, darkColor }) => {
+const withColorResources: ConfigPlugin<AccentColorOptions> = (
+  config,
+  { lightColor, darkColor },
+) => {
   const configWithLightColor = withAndroidColors(config, (mod) => ({
     ...mod,
     modResults: Colors.assignColorValue(mod.modResults, { name: COLOR_NAME, value: lightColor }),
@@ -26,7 +29,7 @@ const withColorResources: ConfigPlugin<Options> = (config, { lightColor, darkCol
 };
 
 /** Colors the date and time dialogs and the text selection handles, which default to teal. */
-const withAccentColor: ConfigPlugin<Options> = (config, options) =>
+const withAccentColor: ConfigPlugin<AccentColorOptions> = (config, options) =>
   withAndroidStyles(withColorResources(config, options), (mod) => ({
     ...mod,
     modResults: Styles.assignStylesValue(mod.modResults, {

@@ -1,11 +1,11 @@
 import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
-interface Options {
+interface AsyncStorageSizeOptions {
   sizeInMegabytes: number;
 }
 
 /** Sets the size at which AsyncStorage refuses writes. Its default is 6 MB. */
-const withAsyncStorageSize: ConfigPlugin<Options> = (config, { sizeInMegabytes }) =>
+const withAsyncStorageSize: ConfigPlugin<AsyncStorageSizeOptions> = (config, { sizeInMegabytes }) =>
   withGradleProperties(config, (mod) => ({
     ...mod,
     modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(

@@ -7,7 +7,7 @@ import {
 
 type ResourceXML = AndroidConfig.Resources.ResourceXML;
 
-interface Options {
+interface BlankStartingWindowOptions {
   darkBackgroundColor: string;
 }
 
@@ -37,7 +37,10 @@ export function removeSplashLogo(styles: ResourceXML): ResourceXML {
   return result;
 }
 
-const withDarkBackground: ConfigPlugin<Options> = (config, { darkBackgroundColor }) =>
+const withDarkBackground: ConfigPlugin<BlankStartingWindowOptions> = (
+  config,
+  { darkBackgroundColor },
+) =>
   withAndroidColorsNight(config, (mod) => ({
     ...mod,
     modResults: AndroidConfig.Colors.assignColorValue(mod.modResults, {
@@ -47,7 +50,7 @@ const withDarkBackground: ConfigPlugin<Options> = (config, { darkBackgroundColor
   }));
 
 /** Without this plugin, a logo appears on every Home press that has to start the process. */
-const withBlankStartingWindow: ConfigPlugin<Options> = (config, options) =>
+const withBlankStartingWindow: ConfigPlugin<BlankStartingWindowOptions> = (config, options) =>
   withAndroidStyles(withDarkBackground(config, options), (mod) => ({
     ...mod,
     modResults: removeSplashLogo(mod.modResults),

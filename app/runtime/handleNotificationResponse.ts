@@ -9,7 +9,7 @@ import type { RuntimeDependencies } from './runtimeDependencies';
 /** The shade reports when Android posted a notification, slightly after the time in its response. */
 const MAX_POST_DELAY_MS = MS_PER_MINUTE;
 
-/** Leaves alone a later delivery with the same id, which a duplicate response can meet. */
+/** Keeps a later delivery with the same id, because a duplicate response can arrive after it. */
 async function dismissDelivery(notifier: Notifier, delivery: PresentedNotification): Promise<void> {
   const presented = (await notifier.listPresented()).find(({ id }) => id === delivery.id);
   if (presented && presented.deliveredAtMs - delivery.deliveredAtMs < MAX_POST_DELAY_MS) {

@@ -14,7 +14,7 @@ function getPendingRequest({ stores }) {
 }
 
 describe('a block request', () => {
-  it('wins over the Home press that delivers it', async () => {
+  it('takes precedence over the Home press that delivers it', async () => {
     const device = createBlockingDevice();
     const runtime = await startRuntime(device);
 

@@ -29,7 +29,7 @@ describe('AccessibilityDisclosureScreen', () => {
     expect(screen.getByRole('switch', { name: 'Block apps' })).toBeDisabled();
   });
 
-  it('goes back once the service is on', async () => {
+  it('navigates back once the service is on', async () => {
     const device = await openDisclosure();
     await pressButton('Agree');
     device.permissions.setGranted('accessibility', true);

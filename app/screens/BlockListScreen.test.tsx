@@ -70,7 +70,7 @@ describe('BlockListScreen', () => {
     expect(listCheckboxLabels()).toEqual(['Mail', 'Maps']);
   });
 
-  it('says when no app matches', async () => {
+  it('shows an empty state when no app matches', async () => {
     await openBlockList();
 
     await enterText('Search apps', 'zebra');
@@ -78,7 +78,7 @@ describe('BlockListScreen', () => {
     expect(screen.getByRole('heading', { name: 'No apps found' })).toBeOnTheScreen();
   });
 
-  it('says that the apps are loading', async () => {
+  it('shows that the apps are loading', async () => {
     const device = createBlockingDevice();
     device.installedApps.list = () => new Promise(() => {});
 
@@ -110,7 +110,7 @@ describe('a block list that has no effect', () => {
     expect(screen.getByRole('switch', { name: 'Block apps' })).toBeChecked();
   });
 
-  it('says that the accessibility service is needed', async () => {
+  it('shows that the accessibility service is needed', async () => {
     const device = createBlockingDevice(IDLE_FOCUS_SESSION);
     device.permissions.setGranted('accessibility', false);
     await renderFocusScreen(device);

@@ -17,7 +17,7 @@ async function renderBlockScreen(device = createBlockingDevice()) {
 }
 
 describe('BlockedAppScreen', () => {
-  it('says when the app opens again', async () => {
+  it('shows when the app opens again', async () => {
     await renderBlockScreen();
 
     expect(screen.getByText(/It opens again at 14:33\./)).toBeOnTheScreen();
@@ -48,7 +48,7 @@ describe('BlockedAppScreen', () => {
     expect(screen.getByRole('button', { name: 'Apps' })).toBeOnTheScreen();
   });
 
-  it('says that the round is finished when the phase ends', async () => {
+  it('shows that the round is finished when the phase ends', async () => {
     const { device } = await renderBlockScreen();
 
     await runAndSettle(() => device.clock.advanceTo(PHASE_END_MS));

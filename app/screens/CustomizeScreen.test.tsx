@@ -69,7 +69,7 @@ describe('the accent picker', () => {
     expect(screen.getByText('Enter a color like #1A2B3C or #ABC.')).toBeOnTheScreen();
   });
 
-  it('says when it adjusts an illegible color', async () => {
+  it('shows a note when it adjusts an illegible color', async () => {
     await enterText('Hex color', '#FFEE88');
 
     expect(screen.getByText('Shown darker on Home, so that it stays readable.')).toBeOnTheScreen();

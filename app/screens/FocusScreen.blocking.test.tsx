@@ -18,7 +18,7 @@ describe('blocking on FocusScreen', () => {
   it.each([
     ['a pause', createPausedSession(60_000)],
     ['a break', createRunningSession(PHASE_END_MS, { phase: 'break' })],
-  ])('says that nothing is blocked during %s', async (_description, session) => {
+  ])('shows that nothing is blocked during %s', async (_description, session) => {
     await renderFocusScreen(createBlockingDevice(session));
 
     expect(screen.getByText('Nothing blocked right now')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ describe('blocking on FocusScreen', () => {
     expect(screen.getByText('No apps blocked')).toBeOnTheScreen();
   });
 
-  it('says that blocking stopped while the timer goes on without the service', async () => {
+  it('shows that blocking stopped while the timer continues without the service', async () => {
     const device = createBlockingDevice();
     await renderFocusScreen(device);
     await runAndSettle(() => device.permissions.request('accessibility'));

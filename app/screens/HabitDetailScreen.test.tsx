@@ -49,7 +49,7 @@ describe('today’s progress', () => {
 });
 
 describe('history', () => {
-  it('shows a prompt in place of statistics for a new habit', async () => {
+  it('shows a prompt instead of statistics for a new habit', async () => {
     await renderDetail(createTestHabit({ startDate: '2027-01-21', dailyTarget: 5 }), {
       '2027-01-21': 1,
     });
@@ -112,7 +112,7 @@ describe('history', () => {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
-  it('explains that a deleted habit is gone', async () => {
+  it('explains that a deleted habit no longer exists', async () => {
     const habit = createTestHabit();
     const { stores } = await renderDetail(habit);
 
@@ -167,7 +167,7 @@ describe('water reminders', () => {
     expect(screen.getByText('Next at 15:00')).toBeOnTheScreen();
   });
 
-  it('asks for a missing notification permission, and says that reminders need it', async () => {
+  it('requests a missing notification permission, and shows that reminders need it', async () => {
     const { device } = await renderDetail(createTestWaterHabit(), {}, { grantedPermissionIds: [] });
 
     await pressButton('Remind me through the day');

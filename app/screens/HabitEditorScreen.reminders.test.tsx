@@ -47,7 +47,7 @@ describe('reminder times', () => {
     expect(listShownTimes()).toEqual(['18:00']);
   });
 
-  it('merges a duplicate and says so', async () => {
+  it('merges a duplicate and shows a message', async () => {
     const { device } = await renderHabitEditor(createTestHabit({ reminderTimes: ['18:00'] }));
 
     await addReminder(device, '18:00');
@@ -128,7 +128,7 @@ describe('without permissions', () => {
     expect(device.permissions.getOpenSettingsPage()).toBe('notifications');
   });
 
-  it('says what will not work', async () => {
+  it('shows what will not work', async () => {
     const { device } = await renderWithoutPermissions();
 
     await addReminder(device, '09:00');

@@ -158,7 +158,7 @@ describe('habits that are not scheduled', () => {
 });
 
 describe('adding a habit', () => {
-  it('invites a new user in place of statistics', async () => {
+  it('shows a new user a prompt instead of statistics', async () => {
     await openHabitsScreen(createTestDevice());
 
     expect(screen.getByText('A fresh start')).toBeOnTheScreen();

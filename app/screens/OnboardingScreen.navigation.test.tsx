@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createFreshDevice, renderOnboardingStep } from '../../test/support/onboarding';
+import { createFirstLaunchDevice, renderOnboardingStep } from '../../test/support/onboarding';
 import {
   renderAppFromStorage,
   pressBack,
@@ -24,7 +24,7 @@ describe('the stored step', () => {
   ])(
     'delays the home role request: %i ms into a 500 ms write, the open page is %s',
     async (elapsedMs, expectedPage) => {
-      const { device } = await renderAppFromStorage(createFreshDevice());
+      const { device } = await renderAppFromStorage(createFirstLaunchDevice());
       device.keyValueStorage.setWriteDelay(500);
       await pressButton('Get started');
       await pressButton('Grant');
@@ -36,7 +36,7 @@ describe('the stored step', () => {
   );
 
   it('does not prevent the request when the disk is full', async () => {
-    const { device } = await renderAppFromStorage(createFreshDevice());
+    const { device } = await renderAppFromStorage(createFirstLaunchDevice());
     device.keyValueStorage.setDiskFull(true);
     await pressButton('Get started');
 
@@ -52,7 +52,7 @@ describe('system navigation', () => {
     ['homeRole', 'pressBack', 'Welcome to Tarn'],
     ['exactAlarms', 'pressHome', 'Step 3 of 6'],
   ])('at the %s step, %s shows "%s"', async (stepId, method, expectedText) => {
-    const device = createFreshDevice();
+    const device = createFirstLaunchDevice();
     device.permissions.setGranted('homeRole', true);
     await renderOnboardingStep(stepId, device);
 
@@ -82,7 +82,7 @@ describe('the root screen', () => {
   });
 
   it('is Home when the settings cannot be read', async () => {
-    const device = createFreshDevice();
+    const device = createFirstLaunchDevice();
     device.keyValueStorage.failNextRead('settings');
 
     await renderAppFromStorage(device);
@@ -95,7 +95,7 @@ describe('the root screen', () => {
     ['truncated', '{"schemaVersion":1,"da'],
     ['from a newer version', '{"schemaVersion":99,"data":{}}'],
   ])('is Home when the settings are %s', async (_, rawValue) => {
-    const device = createFreshDevice();
+    const device = createFirstLaunchDevice();
     device.keyValueStorage.valuesByKey.set('settings', rawValue);
 
     await renderAppFromStorage(device);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
-  createFreshDevice,
+  createFirstLaunchDevice,
   renderOnboardingStep,
   returnWithGrant,
 } from '../../test/support/onboarding';
@@ -108,7 +108,7 @@ describe('accessibility', () => {
 
 describe('grayscale before Android 15', () => {
   function renderOnAndroid14() {
-    const device = createFreshDevice();
+    const device = createFirstLaunchDevice();
     device.grayscale.setZenRuleSupported(false);
     return renderOnboardingStep('grayscale', device);
   }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createFreshDevice, returnWithGrant } from '../../test/support/onboarding';
+import { createFirstLaunchDevice, returnWithGrant } from '../../test/support/onboarding';
 import { pressBack, pressButton, pressControl, renderApp } from '../../test/support/renderApp';
 import { createTestDevice } from '../../test/support/testDevice';
 
@@ -44,7 +44,7 @@ describe('Permissions', () => {
     ['Exact alarms', 'exactAlarms'],
     ['Usage access', 'usageAccess'],
   ])('opens the system page for %s', async (name, expectedPage) => {
-    const device = await openSettings(createFreshDevice());
+    const device = await openSettings(createFirstLaunchDevice());
 
     await pressButton(`Turn on ${name}`);
 
@@ -56,7 +56,7 @@ describe('Permissions', () => {
     ['Turn on Grayscale', 'Set up grayscale'],
     ['Permission won’t turn on?', 'Open Tarn’s App info.'],
   ])('answers "%s" with "%s"', async (buttonName, expectedText) => {
-    await openSettings(createFreshDevice());
+    await openSettings(createFirstLaunchDevice());
 
     await pressButton(buttonName);
 
@@ -64,7 +64,7 @@ describe('Permissions', () => {
   });
 
   it('shows a grant on return', async () => {
-    const device = await openSettings(createFreshDevice());
+    const device = await openSettings(createFirstLaunchDevice());
     await pressButton('Turn on Exact alarms');
 
     await returnWithGrant(device, 'exactAlarms');
@@ -74,7 +74,7 @@ describe('Permissions', () => {
   });
 
   it('explains restricted settings after a failed usage access request', async () => {
-    const device = await openSettings(createFreshDevice());
+    const device = await openSettings(createFirstLaunchDevice());
     await pressButton('Turn on Usage access');
 
     await pressBack(device);

@@ -31,7 +31,7 @@ describe('the add field', () => {
     expect(screen.getByLabelText('New task')).toHaveDisplayValue('');
   });
 
-  it('takes a due date from the date picker', async () => {
+  it('sets the due date from the date picker', async () => {
     const { device } = await renderTasks([]);
     await pressButton('Due date: No date');
     await pressControl('radio', 'Other');

@@ -86,7 +86,7 @@ describe('WellbeingScreen totals', () => {
     expect(screen.getAllByText('No data')).toHaveLength(2);
   });
 
-  it('says which part of the month the launch counts cover', async () => {
+  it('shows which part of the month the launch counts cover', async () => {
     await openWellbeing();
 
     await pressControl('tab', 'Month');

@@ -21,7 +21,7 @@ describe('salvageData', () => {
     expect(data).toEqual({ size: 1, name: 'Ink' });
   });
 
-  it.each([null, 7, 'text', {}])('returns the default for %j in place of an array', (data) => {
+  it.each([null, 7, 'text', {}])('returns the default for %j instead of an array', (data) => {
     expect(salvageData(z.array(z.int()), data, [0])).toEqual([0]);
   });
 });

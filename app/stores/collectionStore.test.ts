@@ -72,7 +72,7 @@ describe('createCollectionStore', () => {
     expect(storage.valuesByKey.get('recovery/numbers/1000')).toBe(TRUNCATED_VALUE);
   });
 
-  it('keeps a truncated value in place while its recovery copy cannot be written', async () => {
+  it('does not overwrite a truncated value while its recovery copy cannot be written', async () => {
     const { storage, database, store } = createStore(TRUNCATED_VALUE);
     storage.setDiskFull(true);
 

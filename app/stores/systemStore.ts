@@ -19,9 +19,13 @@ export interface SystemStore extends ReadonlyStore<SystemState> {
   refresh(): void;
 }
 
-type Dependencies = Pick<AppServices, 'clock' | 'lifecycle' | 'localization'>;
+type SystemStoreDependencies = Pick<AppServices, 'clock' | 'lifecycle' | 'localization'>;
 
-export function createSystemStore({ clock, lifecycle, localization }: Dependencies): SystemStore {
+export function createSystemStore({
+  clock,
+  lifecycle,
+  localization,
+}: SystemStoreDependencies): SystemStore {
   function readState(): SystemState {
     const nowMs = clock.getNowMs();
     return {

@@ -89,7 +89,7 @@ describe('the stored size', () => {
     expect(result.message).toBe('Use 200 characters or fewer.');
   });
 
-  it('refuses an edit that takes the titles past 1.4 MB', async () => {
+  it('refuses an edit that makes the titles exceed 1.4 MB', async () => {
     const title = FAMILY_EMOJI.repeat(200);
     const task = createTestTask();
     const longTasks = Array.from({ length: 279 }, () => createTestTask({ title }));

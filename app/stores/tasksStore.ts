@@ -3,7 +3,7 @@ import type { ActionResult, Refusal } from '../domain/common/actionResult';
 import { createId } from '../domain/common/id';
 import { EMPTY_TASK_DRAFT, type Task, type TaskDraft, taskSchema } from '../domain/tasks/task';
 import { type DeletedTask, listDeletedTasks, restoreTasks } from '../domain/tasks/taskDeletion';
-import { getExceededLimitMessage } from '../domain/tasks/taskLimits';
+import { findTaskLimitMessage } from '../domain/tasks/taskLimits';
 import { toTimestamp } from '../domain/time/calendar';
 import type { Clock } from '../services/Clock';
 import { TASKS_COLLECTION } from '../storage/collections';
@@ -45,7 +45,7 @@ export function createTasksStore(database: Database, clock: Clock): TasksStore {
 
   /** `limitHint` follows the message of an exceeded limit. */
   function saveWithinLimits(tasks: Task[], limitHint: string): ActionResult {
-    const limitMessage = getExceededLimitMessage(tasks);
+    const limitMessage = findTaskLimitMessage(tasks);
     if (limitMessage !== null) {
       return { isApplied: false, message: `${limitMessage} ${limitHint}` };
     }

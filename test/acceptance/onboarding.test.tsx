@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { STEP_COUNT } from '../../app/domain/onboarding/onboardingSteps';
-import { createFreshDevice } from '../support/onboarding';
+import { createFirstLaunchDevice } from '../support/onboarding';
 import { renderAppFromStorage, pressButton } from '../support/renderApp';
 
 it('Acceptance check 1: skipping every step opens Home with only Water, no tasks and no bell', async () => {
-  await renderAppFromStorage(createFreshDevice());
+  await renderAppFromStorage(createFirstLaunchDevice());
   await pressButton('Get started');
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {

@@ -39,7 +39,7 @@ describe('task deletion', () => {
     expect(queryTask('Buy stamps')).toBeOnTheScreen();
   });
 
-  it('Acceptance check 8: without Undo, the task is gone after an immediate restart', async () => {
+  it('Acceptance check 8: without Undo, the task stays deleted after an immediate restart', async () => {
     const device = await deleteOnlyTask();
 
     await renderTasksScreen(device);

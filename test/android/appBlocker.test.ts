@@ -43,7 +43,7 @@ describe('the declaration of AppBlockerService', () => {
     });
   });
 
-  it('asks for window state events only, without window content', async () => {
+  it('subscribes to window state events only, without window content', async () => {
     const config = await readXml('res/xml/app_blocker_service.xml');
 
     expect(config['accessibility-service'].$).toEqual({

@@ -52,7 +52,7 @@ test.describe('Customize at 360x640', () => {
     await expect(phone.getField('Hex color')).toHaveValue(/^#\w{4}B4$/);
   });
 
-  test('brings the error of the hex field into view', async ({ phone, page }) => {
+  test('scrolls the error of the hex field into view', async ({ phone, page }) => {
     await phone.selectTab('Color');
     await phone.getField('Hex color').fill('#12');
 

@@ -30,7 +30,7 @@ test('Onboarding has no accessibility violations', async ({ phone }) => {
   }
 });
 
-test('a failed request brings its help into view at 360x640', async ({ phone, page }) => {
+test('a failed request scrolls its help into view at 360x640', async ({ phone, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await phone.openScenario('firstLaunch');
   for (const buttonName of ['Get started', 'Skip', 'Skip', 'Skip', 'Grant']) {

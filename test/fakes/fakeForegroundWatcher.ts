@@ -7,7 +7,7 @@ import { TARN_PACKAGE_NAME } from './fakeWindowManager';
 const PROTECTED_PACKAGES = [TARN_PACKAGE_NAME, SETTINGS_PACKAGE_NAME, 'com.example.phone'];
 const REQUEST_TIMEOUT_MS = 30_000;
 
-/** Like the service, it keeps its policy and goes on blocking while JavaScript is dead. */
+/** Like the service, it keeps its policy and still blocks while JavaScript is not running. */
 export interface FakeForegroundWatcher extends ForegroundWatcher {
   /** Returns the policy that was last set, even if its deadline has passed. */
   getPolicy(): BlockingPolicy | null;

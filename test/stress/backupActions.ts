@@ -2,7 +2,12 @@ import { restoreData } from '../../app/runtime/backup/replaceData';
 import { parseBackup } from '../../app/storage/parseBackup';
 import { exportBackupText } from '../support/backup';
 import { finishWrite } from './deviceEvents';
-import { type Action, drainMicrotasks, recordChange, type Simulation } from './simulation';
+import {
+  type SimulationAction,
+  drainMicrotasks,
+  recordChange,
+  type Simulation,
+} from './simulation';
 import { cloneUserData } from './userData';
 
 async function saveBackup(simulation: Simulation): Promise<void> {
@@ -32,4 +37,4 @@ async function restoreBackup(simulation: Simulation): Promise<void> {
   }
 }
 
-export const BACKUP_ACTIONS: Action[] = [saveBackup, restoreBackup];
+export const BACKUP_ACTIONS: SimulationAction[] = [saveBackup, restoreBackup];

@@ -1,6 +1,11 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../app/domain/time/timeOfDay';
 import { changeTimeZone } from '../support/testDevice';
-import { type Action, restartProcess, type Simulation, SLOW_WRITE_MS } from './simulation';
+import {
+  type SimulationAction,
+  restartProcess,
+  type Simulation,
+  SLOW_WRITE_MS,
+} from './simulation';
 
 const TIME_ZONES = ['UTC', 'Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo'];
 
@@ -14,7 +19,7 @@ function setClock({ device: { clock }, pickInteger, pickItem }: Simulation): voi
   clock.setTime(clock.getNowMs() + pickInteger(-maxMinutes, maxMinutes) * MS_PER_MINUTE);
 }
 
-function changeZone({ device, pickItem }: Simulation): void {
+function changeToRandomTimeZone({ device, pickItem }: Simulation): void {
   changeTimeZone(device, pickItem(TIME_ZONES));
 }
 
@@ -50,7 +55,7 @@ function failNextKeyListing({ device: { keyValueStorage } }: Simulation): void {
   };
 }
 
-export const DEVICE_EVENTS: Action[] = [
+export const DEVICE_EVENTS: SimulationAction[] = [
   advanceClock,
   setClock,
   toggleForeground,
@@ -58,8 +63,8 @@ export const DEVICE_EVENTS: Action[] = [
   finishWrite,
 ];
 
-export const RARE_DEVICE_EVENTS: Action[] = [
-  changeZone,
+export const RARE_DEVICE_EVENTS: SimulationAction[] = [
+  changeToRandomTimeZone,
   restartProcess,
   rebootDevice,
   restartWithReadFailure,

@@ -3,7 +3,12 @@ import { WATER_HABIT_ID } from '../../app/domain/habits/waterHabit';
 import { addDays, getLocalDate, getMonthKey } from '../../app/domain/time/calendar';
 import { MS_PER_HOUR, MS_PER_MINUTE, toMinuteOfDay } from '../../app/domain/time/timeOfDay';
 import { getToday } from '../../app/services/Clock';
-import { type Action, drainMicrotasks, recordChange, type Simulation } from './simulation';
+import {
+  type SimulationAction,
+  drainMicrotasks,
+  recordChange,
+  type Simulation,
+} from './simulation';
 import type { ModelHabit } from './userData';
 
 const MAX_HABIT_COUNT = 6;
@@ -110,7 +115,7 @@ async function tapReminderButton(simulation: Simulation): Promise<void> {
   });
 }
 
-export const HABIT_ACTIONS: Action[] = [
+export const HABIT_ACTIONS: SimulationAction[] = [
   createHabit,
   editHabit,
   togglePause,

@@ -21,7 +21,7 @@ export interface Simulation {
   pickItem<Item>(items: readonly Item[]): Item;
 }
 
-export type Action = (simulation: Simulation) => void | Promise<void>;
+export type SimulationAction = (simulation: Simulation) => void | Promise<void>;
 
 function recordDeviceCalls(simulation: Simulation): void {
   const { keyValueStorage, notifier } = simulation.device;

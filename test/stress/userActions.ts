@@ -1,6 +1,6 @@
 import { FOCUS_NOTIFICATION_ID } from '../../app/domain/focus/focusNotifications';
 import { TEST_APPS } from '../fixtures/apps';
-import { type Action, recordChange, type Simulation } from './simulation';
+import { type SimulationAction, recordChange, type Simulation } from './simulation';
 
 const TEXTS = ['Buy stamps', 'Book the café', '"\\u0000"', 'Почта \ufffd', '📚'];
 
@@ -99,7 +99,7 @@ function pressRetry({ runtime }: Simulation): void {
   void runtime.retryFailures();
 }
 
-export const USER_ACTIONS: Action[] = [
+export const USER_ACTIONS: SimulationAction[] = [
   addTask,
   toggleTask,
   deleteTask,

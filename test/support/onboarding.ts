@@ -5,11 +5,14 @@ import type { FakeDevice } from '../fakes/fakeDevice';
 import { pressBack, renderAppFromStorage } from './renderApp';
 import { createTestDevice, seedCollection } from './testDevice';
 
-export function createFreshDevice() {
+export function createFirstLaunchDevice() {
   return createTestDevice({ grantedPermissionIds: [] });
 }
 
-export function renderOnboardingStep(onboardingStepId: PermissionId, device = createFreshDevice()) {
+export function renderOnboardingStep(
+  onboardingStepId: PermissionId,
+  device = createFirstLaunchDevice(),
+) {
   seedCollection(device, SETTINGS_COLLECTION, { ...DEFAULT_SETTINGS, onboardingStepId });
   return renderAppFromStorage(device);
 }

@@ -24,7 +24,7 @@ async function renameMaps(name: string) {
 }
 
 describe('Hide', () => {
-  it('takes the app off Home', async () => {
+  it('removes the app from Home', async () => {
     await renderApp(createDeviceWithFavorites(['Clips', 'Maps']));
 
     await chooseAppAction('Clips', 'Hide');

@@ -9,7 +9,7 @@ import { drawerRowStyles } from './DrawerAppRow';
 
 const SKELETON_WIDTHS = [132, 76, 108, 156, 92, 120, 68, 144];
 
-/** Takes the place of the app rows while they load, fail to load or do not match the query. */
+/** Replaces the app rows while they load, fail to load or do not match the query. */
 export function DrawerEmptyState({ drawer }: { drawer: Drawer }): ReactElement | null {
   const styles = useStyles();
   const { installedApps } = useRuntime().stores;

@@ -73,7 +73,7 @@ describe('DataSection', () => {
     expect(screen.getByText(/This file is incomplete or damaged/)).toBeOnTheScreen();
   });
 
-  it('says so when a restore cannot be stored', async () => {
+  it('shows an error when a restore cannot be stored', async () => {
     const { device } = await openSettings();
     await pressButton(/^Restore/);
     device.keyValueStorage.setDiskFull(true);
@@ -95,7 +95,7 @@ describe('DataSection', () => {
     },
   );
 
-  it('deletes nothing when the second tap of a double tap lands on the confirm button', async () => {
+  it('deletes nothing when the second tap of a double tap hits the confirm button', async () => {
     const { device, runtime } = await openSettings();
     await pressButton(/^Reset/);
     await runAndSettle(() => device.clock.advance(300));

@@ -15,7 +15,7 @@ async function pressPanelButton(name) {
 }
 
 describe('the bell panel', () => {
-  it('logs a habit in place', async () => {
+  it('logs a habit from its row', async () => {
     await renderPendingWater();
     await pressButton(BELL_LABEL);
 
@@ -24,7 +24,7 @@ describe('the bell panel', () => {
     expect(screen.getByText('1 / 8 glasses · reminder at 09:00')).toBeOnTheScreen();
   });
 
-  it('starts the next focus phase in place', async () => {
+  it('starts the next focus phase from its row', async () => {
     const { runtime } = await renderFocusSession(createAwaitingSession(PHASE_END_MS));
     await pressButton(BELL_LABEL);
 
@@ -52,7 +52,7 @@ describe('the bell panel', () => {
     expect(screen.getByRole('heading', { name: 'Water' })).toBeOnTheScreen();
   });
 
-  it('completes a task in place and keeps its row', async () => {
+  it('completes a task from its row and keeps the row', async () => {
     await renderDueTasks(2);
     await pressButton(BELL_LABEL);
 

@@ -92,11 +92,11 @@ export function BarChart({ bars, color, referenceLine, onPressBar }: BarChartPro
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const maxValue = Math.max(referenceLine?.value ?? 0, ...bars.map((bar) => bar.value ?? 0)) || 1;
 
-  function getTop(value: number): number {
+  function getBarTop(value: number): number {
     return PLOT_HEIGHT - Math.max(MIN_BAR_HEIGHT, (value / maxValue) * (PLOT_HEIGHT - SPACING.sm));
   }
 
-  const lineTop = getTop(referenceLine?.value ?? 0);
+  const lineTop = getBarTop(referenceLine?.value ?? 0);
   return (
     <View style={styles.chart}>
       <View onLayout={handlePlotLayout} style={styles.plot}>
@@ -111,7 +111,7 @@ export function BarChart({ bars, color, referenceLine, onPressBar }: BarChartPro
             />
           )}
           {bars.map((bar, index) => {
-            const top = getTop(bar.value ?? 0);
+            const top = getBarTop(bar.value ?? 0);
             const shape = {
               x: index * columnWidth + (columnWidth - barWidth) / 2,
               y: top,

@@ -11,7 +11,7 @@ const MAX_SINGLE_LINE_TITLE_LENGTH = 18;
 
 interface HeaderProps {
   title: string;
-  /** A form shows Close in place of Back. */
+  /** A form shows Close instead of Back. */
   isForm?: boolean;
   /** Secondary text at the right edge. */
   detail?: string;

@@ -19,7 +19,7 @@ async function openCard({ schedule = {}, isGranted = true, isZenRuleSupported = 
 }
 
 describe('the manual switch', () => {
-  it('says when color returns', async () => {
+  it('shows when color returns', async () => {
     await openCard();
 
     await pressControl('switch', 'Grayscale');

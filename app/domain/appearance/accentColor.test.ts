@@ -19,7 +19,7 @@ describe('parseHexColor', () => {
 });
 
 describe('getRequestedAccent', () => {
-  it('takes the dominant color under Auto', () => {
+  it('uses the dominant color under Auto', () => {
     expect(getRequestedAccent({ autoTheme: true, accentColor: '#111111' }, '#222222')).toBe(
       '#222222',
     );

@@ -1,11 +1,11 @@
 import type { AppReference } from '../apps/appPreferences';
 import { MAX_FAVORITE_COUNT } from '../apps/favoriteApps';
 import type { Habit } from '../habits/habit';
-import { findExceededLimit } from '../habits/habitEdits';
+import { findExceededHabitLimit } from '../habits/habitEdits';
 import { DAILY_COUNT_RANGE, type HabitMonthLog, type LogsByMonth } from '../habits/habitLog';
 import { WATER_HABIT_ID } from '../habits/waterHabit';
 import type { Task } from '../tasks/task';
-import { getExceededLimitMessage } from '../tasks/taskLimits';
+import { findTaskLimitMessage } from '../tasks/taskLimits';
 import type { MonthKey } from '../time/calendar';
 import { type BackupRefusal, createBackupRefusal } from './backupRefusal';
 
@@ -33,7 +33,7 @@ function checkHabit({ id, name, builtIn, reminderTimes }: Habit): BackupRefusal 
 }
 
 function checkHabits(habits: Habit[]): BackupRefusal | undefined {
-  const exceededLimit = findExceededLimit(habits);
+  const exceededLimit = findExceededHabitLimit(habits);
   if (exceededLimit !== null) {
     return createBackupRefusal(exceededLimit === 'habitLimit' ? 'habitLimit' : 'reminderLimit');
   }
@@ -77,7 +77,7 @@ function checkYears({ habits, habitLogs }: CheckedData): BackupRefusal | undefin
 }
 
 function checkTasks(tasks: Task[]): BackupRefusal | undefined {
-  const limitMessage = getExceededLimitMessage(tasks);
+  const limitMessage = findTaskLimitMessage(tasks);
   if (limitMessage !== null) {
     return createBackupRefusal('taskLimit', limitMessage);
   }

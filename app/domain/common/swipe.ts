@@ -1,7 +1,7 @@
 export type SwipeDirection = 'up' | 'down' | 'left' | 'right';
 
 /** Distances are in dp and velocities in dp per second. */
-interface Drag {
+interface DragMetrics {
   translationX: number;
   translationY: number;
   velocityX: number;
@@ -14,7 +14,7 @@ const PROJECTION_SECONDS = 0.1;
 const MIN_AXIS_RATIO = 1.5;
 
 /** Returns the direction of a finished drag, or null if it is short or diagonal. */
-export function getSwipeDirection(drag: Drag): SwipeDirection | null {
+export function getSwipeDirection(drag: DragMetrics): SwipeDirection | null {
   const distanceX = drag.translationX + drag.velocityX * PROJECTION_SECONDS;
   const distanceY = drag.translationY + drag.velocityY * PROJECTION_SECONDS;
   if (Math.abs(distanceX) >= Math.max(MIN_SWIPE_DISTANCE, Math.abs(distanceY) * MIN_AXIS_RATIO)) {

@@ -34,7 +34,7 @@ describe('transitions', () => {
     ['awaitingConfirm', 'stop', 'stopped'],
     ['stopped', 'reset', 'idle'],
     ['stopped', 'start', 'running'],
-  ])('goes from %s on %s to %s', (state, eventType, expectedState) => {
+  ])('transitions from %s on %s to %s', (state, eventType, expectedState) => {
     expect(applyEvent(SESSIONS[state], eventType).state).toBe(expectedState);
   });
 

@@ -48,7 +48,7 @@ export function applyDayChange(day: HabitDay, change: DayChange): DayEntry | nul
   return { amount, isSkipped: change.type === 'setSkipped' ? change.isSkipped : day.isSkipped };
 }
 
-/** The inverse is relative, so it leaves alone whatever was logged after `nextEntry`. */
+/** The inverse is relative, so it preserves the amounts logged after `nextEntry`. */
 export function getInverseChange(previousEntry: DayEntry, nextEntry: DayEntry): DayChange {
   return previousEntry.isSkipped === nextEntry.isSkipped
     ? { type: 'addAmount', amount: previousEntry.amount - nextEntry.amount }

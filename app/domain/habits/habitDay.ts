@@ -110,7 +110,7 @@ export function getHabitDay(
   return createHabitDay(habit, log, date, getWeekday(toDayIndex(date)), today);
 }
 
-/** Returns each day of the range, oldest first. It walks by month, as `Date` is slow on Hermes. */
+/** Returns each day of the range, oldest first. It iterates by month, as `Date` is slow on Hermes. */
 export function listHabitDays(
   habit: Habit,
   logsByMonth: LogsByMonth,

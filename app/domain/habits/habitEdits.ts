@@ -54,7 +54,7 @@ export function countReminders(habits: Habit[]): number {
   return habits.reduce((sum, habit) => sum + habit.reminderTimes.length, 0);
 }
 
-export function findExceededLimit(habits: Habit[]): HabitRefusalReason | null {
+export function findExceededHabitLimit(habits: Habit[]): HabitRefusalReason | null {
   if (habits.length > MAX_HABIT_COUNT) {
     return 'habitLimit';
   }

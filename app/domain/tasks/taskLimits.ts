@@ -13,7 +13,7 @@ function countTitleBytes(tasks: Task[]): number {
 }
 
 /** Returns the user's message for the limit that `tasks` exceeds, or null if it can be stored. */
-export function getExceededLimitMessage(tasks: Task[]): string | null {
+export function findTaskLimitMessage(tasks: Task[]): string | null {
   if (tasks.length > MAX_TASK_COUNT) {
     return 'You can have up to 2,000 tasks.';
   }

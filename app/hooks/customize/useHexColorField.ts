@@ -4,7 +4,7 @@ import { parseHexColor } from '../../domain/appearance/accentColor';
 const SIX_DIGITS_PATTERN = /[0-9a-f]{6}/i;
 const INVALID_HEX_MESSAGE = 'Enter a color like #1A2B3C or #ABC.';
 
-interface Draft {
+interface HexColorDraft {
   text: string;
   /** The draft lapses when another control replaces this color. */
   baseColor: string;
@@ -20,7 +20,7 @@ interface HexColorField {
 
 /** Six digits apply as they are typed. Three wait for a submit, since more may follow. */
 export function useHexColorField(color: string, onPick: (color: string) => void): HexColorField {
-  const [draft, setDraft] = useState<Draft | null>(null);
+  const [draft, setDraft] = useState<HexColorDraft | null>(null);
   if (draft !== null && draft.baseColor !== color) {
     setDraft(null);
   }

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { getLatestRevision } from '../../domain/habits/habitRevisions';
 import { useRuntime } from '../../runtime/runtimeContext';
 
-/** Pausing applies at once and leaves the editor's draft alone. */
+/** Pausing applies immediately and does not change the editor's draft. */
 export function useHabitPause(habitId: string): { isPaused: boolean; togglePause(): void } {
   const { habits, habitActions, snackbar } = useRuntime().stores;
   const isPaused = useStore(habits, ({ data }) =>

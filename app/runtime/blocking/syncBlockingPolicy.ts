@@ -10,7 +10,7 @@ export function createBlockingPolicySync({ services, stores }: RuntimeDependenci
   const { focusSession, focusConfig } = stores;
   let isPolicyCleared = false;
 
-  async function run(): Promise<void> {
+  async function syncBlockingPolicy(): Promise<void> {
     const policy = getBlockingPolicy(focusSession.getState().data, focusConfig.getState().data);
     if (policy === null && isPolicyCleared) {
       return;
@@ -24,6 +24,6 @@ export function createBlockingPolicySync({ services, stores }: RuntimeDependenci
   return {
     id: 'blockingPolicy',
     sources: [focusSession, focusConfig, { subscribe: services.clock.subscribeToTimeChange }],
-    run,
+    run: syncBlockingPolicy,
   };
 }

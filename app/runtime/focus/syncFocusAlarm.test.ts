@@ -15,7 +15,7 @@ function startWithoutPermission(permissionId) {
 }
 
 describe('the ongoing notification', () => {
-  it('says when the phase ends', async () => {
+  it('shows when the phase ends', async () => {
     const { device } = await startFocusSession();
 
     expect(listShadeTitles(device)).toEqual(['Work until 14:33']);

@@ -56,7 +56,7 @@ describe('inside a scheduled window', () => {
     expect(device.grayscale.display.isGray()).toBe(false);
   });
 
-  it('leaves the device alone if the schedule fails to load', async () => {
+  it('does not change the device if the schedule fails to load', async () => {
     const device = createGrayscaleDevice(FRIDAY_NIGHT);
     await startRuntime(device);
     device.keyValueStorage.failNextRead('grayscaleSchedule');

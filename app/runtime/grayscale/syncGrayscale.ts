@@ -2,7 +2,7 @@ import { getGrayscalePolicy, isGrayscaleExpected } from '../../domain/grayscale/
 import type { RuntimeDependencies } from '../runtimeDependencies';
 import type { DeviceSync } from '../syncScheduler';
 
-/** Hands the schedule to the device, then reads back whether the screen is gray. */
+/** Sends the schedule to the device, then reads back whether the screen is gray. */
 export function createGrayscaleSync({ services, stores }: RuntimeDependencies): DeviceSync {
   let appliedInputsJson: string | null = null;
 

@@ -25,7 +25,7 @@ function toReadableFile(file: File): ReadableFile {
 
 /**
  * Returns the snapshot's files, the one to read first. `move` deletes its target before it renames,
- * so a process that dies in between leaves the complete snapshot under the temporary name.
+ * so a process that is killed in between leaves the complete snapshot under the temporary name.
  */
 function listSnapshotFiles(): File[] {
   return [SNAPSHOT_NAME, TEMPORARY_SNAPSHOT_NAME]

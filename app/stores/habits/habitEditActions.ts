@@ -3,7 +3,7 @@ import type { Habit } from '../../domain/habits/habit';
 import {
   applyHabitFields,
   buildHabit,
-  findExceededLimit,
+  findExceededHabitLimit,
   type HabitFields,
   moveHabitToIndex,
   replaceHabit,
@@ -33,7 +33,7 @@ export function createHabitEditActions(dependencies: HabitActionDependencies): H
   const { database, clock, habits, habitLogs } = dependencies;
 
   function saveHabits(nextHabits: Habit[], habitId: string): HabitEditResult {
-    const exceededLimit = findExceededLimit(nextHabits);
+    const exceededLimit = findExceededHabitLimit(nextHabits);
     if (exceededLimit !== null) {
       return createHabitRefusal(exceededLimit);
     }

@@ -4,10 +4,10 @@ import { type HabitDraftErrors, validateHabitDraft } from '../../../domain/habit
 import type { HabitFields } from '../../../domain/habits/habitEdits';
 import { useRuntime } from '../../../runtime/runtimeContext';
 import { useLocale } from '../../useLocale';
+import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
 import { type HabitDraftControl, useHabitDraft } from './useHabitDraft';
-import { type LeaveGuard, useLeaveGuard } from './useLeaveGuard';
 
-interface HabitEditor extends HabitDraftControl, LeaveGuard {
+interface HabitEditor extends HabitDraftControl, DiscardGuard {
   /** Empty until the first attempt to save. From then on it follows the input. */
   errors: HabitDraftErrors;
   saveHabit(): void;
@@ -22,7 +22,7 @@ export function useHabitEditor(
   const { formatNumber, volumeUnit } = useLocale();
   const draftControl = useHabitDraft(habitId);
   const { draft, changes } = draftControl;
-  const leaveGuard = useLeaveGuard(habitId, changes);
+  const discardGuard = useDiscardGuard(habitId, changes);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const validation = validateHabitDraft(draft, formatNumber);
 
@@ -38,12 +38,12 @@ export function useHabitEditor(
     if (draft.glassSize && draft.glassSize.unit !== volumeUnit) {
       settings.changeSettings({ volumeUnit: draft.glassSize.unit });
     }
-    leaveGuard.closeEditor();
+    discardGuard.closeEditor();
   }
 
   function saveHabit(): void {
     // The second tap of a double tap can arrive before the screen unmounts.
-    if (leaveGuard.isClosing()) {
+    if (discardGuard.isClosing()) {
       return;
     }
     Keyboard.dismiss();
@@ -56,5 +56,5 @@ export function useHabitEditor(
   }
 
   const errors = hasSubmitted && !validation.isValid ? validation.errors : {};
-  return { ...draftControl, ...leaveGuard, errors, saveHabit };
+  return { ...draftControl, ...discardGuard, errors, saveHabit };
 }

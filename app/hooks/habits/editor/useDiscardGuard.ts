@@ -5,7 +5,7 @@ import type { HabitDraftChanges } from '../../../domain/habits/habitDraft';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/runtimeContext';
 
-export interface LeaveGuard {
+export interface DiscardGuard {
   isConfirmingDiscard: boolean;
   cancelDiscard(): void;
   /** Pops `screenCount` screens without a confirmation. */
@@ -15,7 +15,10 @@ export interface LeaveGuard {
 }
 
 /** Asks before unsaved `changes` are lost. A Home press is never blocked, so it caches them. */
-export function useLeaveGuard(habitId: string | undefined, changes: HabitDraftChanges): LeaveGuard {
+export function useDiscardGuard(
+  habitId: string | undefined,
+  changes: HabitDraftChanges,
+): DiscardGuard {
   const navigation = useAppNavigation();
   const { habitDraftCache } = useRuntime().stores;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
