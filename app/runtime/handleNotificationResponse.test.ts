@@ -74,7 +74,7 @@ describe('a reminder button', () => {
     expect(keysByWrite).toEqual([['habitLogs/2027-01', 'handledResponses']]);
   });
 
-  it('counts once when its response is delivered twice at once', async () => {
+  it('counts once when its response is delivered twice concurrently', async () => {
     const { runtime, notifier, id } = await showReminder();
 
     await Promise.all([notifier.tapAction(id, 'logUnit'), notifier.redeliverLastAction()]);

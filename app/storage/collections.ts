@@ -41,7 +41,7 @@ import { createMonthLogSchema, salvageMonthLog } from './logSchemas';
 import { salvageData } from './salvageData';
 import { salvageHabits } from './salvageHabits';
 
-/** One stored value: its key, its schema, and what stands in when nothing usable is stored. */
+/** One stored value: its key, its schema, and its default for when nothing usable is stored. */
 export interface Collection<Data, Key extends string = string> {
   key: Key;
   schema: z.ZodType<Data>;

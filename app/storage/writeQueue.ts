@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 
 export interface WriteQueue {
-  /** Starts writing at once, or after the write in flight. A newer value replaces a queued one. */
+  /** Writes immediately, or after the write in flight. A newer value replaces a queued one. */
   enqueue(key: string, value: string): void;
   /** Writes everything that the synchronous `mutate` enqueues in one `multiSet`. */
   runTransaction<Result>(mutate: () => Result): Result;

@@ -22,7 +22,7 @@ export interface TasksStore extends CollectionStore<Task[]> {
   addTask(draft: TaskDraft): ActionResult<{ taskId: string }>;
   editTask(taskId: string, draft: TaskDraft): ActionResult;
   setTaskDone(taskId: string, isDone: boolean): void;
-  /** Stores the deletion at once. Returns how many tasks `undoDeletions` would now restore. */
+  /** Stores the deletion immediately. Returns how many tasks `undoDeletions` would restore. */
   deleteTasks(predicate: (task: Task) => boolean): number;
   /** Restores the latest series of deletions that were each under 5 s apart. */
   undoDeletions(): ActionResult;

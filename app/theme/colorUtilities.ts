@@ -13,12 +13,12 @@ export function applyAlpha(color: string, alpha: number): string {
   return colord(color).alpha(alpha).toRgbString();
 }
 
-/** Returns the translucent fill that sits behind an icon or a label drawn in `color`. */
+/** Returns the translucent fill behind an icon or a label drawn in `color`. */
 export function getTintColor(color: string): string {
   return applyAlpha(color, TINT_ALPHA);
 }
 
-/** Returns the unfilled part of a progress bar or ring that sits beside text in `textColor`. */
+/** Returns the unfilled part of a progress bar or ring beside text in `textColor`. */
 export function getTrackColor(textColor: string): string {
   return applyAlpha(textColor, TRACK_ALPHA);
 }

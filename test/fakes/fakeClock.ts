@@ -11,7 +11,7 @@ interface ScheduledCallback {
 }
 
 export interface FakeClock extends Clock {
-  /** Stands in for `SystemClock.elapsedRealtime`: `setTime` does not change it. */
+  /** Simulates `SystemClock.elapsedRealtime`: `setTime` does not change it. */
   getElapsedMs(): number;
   /** Lets `durationMs` pass, firing due timers and alarms in order. */
   advance(durationMs: number): void;
@@ -20,7 +20,7 @@ export interface FakeClock extends Clock {
   setTime(epochMs: number): void;
   /** Reports a zone change. The caller changes the zone of `Date` first. */
   reportTimeZoneChange(): void;
-  /** Stands in for AlarmManager: the alarm survives process death, but not a shutdown. */
+  /** Simulates AlarmManager: the alarm survives process death, but not a shutdown. */
   setAlarm(callback: () => void, dueAtMs: number): Unsubscribe;
   clearAlarms(): void;
 }

@@ -19,7 +19,7 @@ interface Schedule {
   cancelAlarm: Unsubscribe;
 }
 
-/** Stands in for expo-notifications' scheduler and the Kotlin receiver: it needs no process. */
+/** Simulates expo-notifications' scheduler and the Kotlin receiver: it needs no process. */
 interface FakeScheduler {
   addSchedule(request: NotificationRequest, trigger: FakeTrigger): void;
   removeSchedule(id: string): void;

@@ -8,7 +8,7 @@ export const TARN_PACKAGE_NAME = 'app.tarn.launcher';
 export interface FakeWindowManager extends SystemNavigation {
   getForegroundPackage(): string;
   setForegroundPackage(packageName: string): void;
-  /** `observer` stands in for system code, so it survives process death. */
+  /** `observer` simulates system code, so it survives process death. */
   addForegroundObserver(observer: (packageName: string) => void): void;
   pressHome(): void;
   /** Returns false if Tarn was in the foreground and left the press to Android. */

@@ -15,7 +15,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** Floats over the bottom of the content. */
   toolbar?: ReactNode;
-  /** Sits below the content and above the keyboard. */
+  /** Rendered below the content and above the keyboard. */
   footer?: ReactNode;
   /** Keeps the snackbar off a column of buttons, where a repeated tap would press its action. */
   snackbarRightInset?: number;

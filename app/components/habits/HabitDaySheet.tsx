@@ -21,7 +21,7 @@ interface HabitDaySheetProps {
   onClose(): void;
 }
 
-/** Corrects one habit on one date. Each button applies at once and offers Undo. */
+/** Corrects one habit on one date. Each button applies immediately and offers Undo. */
 export function HabitDaySheet({ habit, date, onClose }: HabitDaySheetProps): ReactElement {
   const color = getHabitColor(habit.colorId, useTheme());
   const dateLabel = useFullDateLabel(date);

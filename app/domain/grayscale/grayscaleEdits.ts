@@ -30,7 +30,7 @@ export function enableSchedule(
   return isOverrideActive ? applyManualChange(schedule, override.isOn, nowMs) : schedule;
 }
 
-/** Also clears the override, so color returns at once. */
+/** Also clears the override, so color returns immediately. */
 export function disableSchedule(schedule: GrayscaleSchedule): GrayscaleSchedule {
   return { ...schedule, enabled: false, override: null };
 }

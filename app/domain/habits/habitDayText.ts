@@ -6,7 +6,7 @@ import type { DayStatus, HabitDay } from './habitDay';
 import { formatSingleUnit, formatUnitCount } from './habitUnits';
 import { type FormatNumber, formatVolume } from './volume';
 
-/** Stands in for a count that could not be read. */
+/** The placeholder for a count that could not be read. */
 export const UNAVAILABLE_DAY_TEXT = 'Not loaded';
 
 const NOTES_BY_STATUS: Partial<Record<DayStatus, string>> = {

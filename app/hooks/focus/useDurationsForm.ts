@@ -22,7 +22,7 @@ export interface DurationsForm {
   submitForm(onValid: () => void): void;
 }
 
-/** Stores each valid value at once, and keeps invalid text in its field. */
+/** Stores each valid value immediately, and keeps invalid text in its field. */
 export function useDurationsForm(): DurationsForm {
   const { focusConfig, snackbar } = useRuntime().stores;
   const config = useFocusConfig();

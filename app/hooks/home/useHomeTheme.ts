@@ -5,7 +5,7 @@ import { useRequestedAccent } from '../customize/useRequestedAccent';
 import { useSettings } from '../useSettings';
 import { useWallpaperColors } from '../wallpapers/useWallpaperColors';
 
-/** Derives, from the app's theme, the theme of everything that sits on the wallpaper. */
+/** Derives, from the app's theme, the theme of everything drawn on the wallpaper. */
 export function useHomeTheme(): Theme {
   const appTheme = useTheme();
   const themeId = useSettings((settings) => settings.themeId);

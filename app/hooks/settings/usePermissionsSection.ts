@@ -32,7 +32,7 @@ export function usePermissionsSection(): PermissionsSectionState {
   const [isGrayscaleSheetOpen, setIsGrayscaleSheetOpen] = useState(false);
 
   const handlersById: Record<PermissionId, () => void> = {
-    // Android's role dialog closes at once for the app that already holds the role.
+    // Android's role dialog closes immediately for the app that already holds the role.
     homeRole: homeRole.isGranted ? () => openSystemSettings('homeApp') : homeRole.requestPermission,
     notifications: notifications.requestPermission,
     exactAlarms: exactAlarms.requestPermission,

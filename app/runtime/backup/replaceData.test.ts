@@ -80,7 +80,7 @@ describe.each([
     expect(listAlertTimes(device)).toEqual([]);
   });
 
-  it('returns color at once while the screen is gray', async () => {
+  it('returns color immediately while the screen is gray', async () => {
     const { device, runtime } = await startWithData();
     await runtime.stores.grayscale.setManually(true);
 

@@ -11,7 +11,7 @@ import { createFocusNotifier } from './focusNotifier';
 /** An exact alarm may still be firing this long after its time; presenting too would alert twice. */
 const EXACT_ALARM_TIMEOUT_MS = 5000;
 
-/** Keeps the phase-end alarm and the focus notification in step with the session. */
+/** Keeps the phase-end alarm and the focus notification in sync with the session. */
 export function createFocusAlarmSync({ services, stores }: RuntimeDependencies): DeviceSync {
   const { clock } = services;
   const focusNotifier = createFocusNotifier(services.notifier);

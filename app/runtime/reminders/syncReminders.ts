@@ -25,7 +25,7 @@ async function dismissObsoleteReminders(notifier: Notifier, policy: ReminderPoli
 }
 
 /**
- * Keeps the device's alarms, reminder policy and shade in step with the habits. A log reaches the
+ * Keeps the device's alarms, reminder policy and shade in sync with the habits. A log reaches the
  * device only when it changes the policy, and never touches an alarm.
  */
 export function createRemindersSync({ services, stores }: RuntimeDependencies): DeviceSync {
