@@ -128,12 +128,21 @@ describe('without permissions', () => {
     expect(device.permissions.getOpenSettingsPage()).toBe('notifications');
   });
 
-  it('shows what will not work', async () => {
+  it('shows only the notifications notice', async () => {
     const { device } = await renderWithoutPermissions();
 
     await addReminder(device, '09:00');
 
     expect(screen.getByText(/reminders will not appear/)).toBeOnTheScreen();
+    expect(screen.queryByText(/reminders may arrive late/)).toBeNull();
+  });
+
+  it('says that reminders may arrive late once notifications are on', async () => {
+    const device = createTestDevice({ grantedPermissionIds: ['homeRole', 'notifications'] });
+    await renderNewHabitEditor(device);
+
+    await addReminder(device, '09:00');
+
     expect(screen.getByText(/reminders may arrive late/)).toBeOnTheScreen();
   });
 

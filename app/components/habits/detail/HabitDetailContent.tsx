@@ -7,7 +7,7 @@ import { getHabitColor } from '../../../theme/habitColors';
 import { useTheme } from '../../../theme/theme';
 import { ScreenScrollView } from '../../common/ScreenScrollView';
 import { HabitDaySheet } from '../HabitDaySheet';
-import { ReminderPermissionNotices } from '../reminders/ReminderPermissionNotices';
+import { ReminderPermissionNotice } from '../reminders/ReminderPermissionNotice';
 import { WaterProgressCard } from '../water/WaterProgressCard';
 import { WaterReminderOffer } from '../water/WaterReminderOffer';
 import { CountProgressCard } from './CountProgressCard';
@@ -33,7 +33,7 @@ export function HabitDetailContent({ habit }: { habit: Habit }): ReactElement {
             onEditToday={() => openDaySheet(habit.id, todayDay.date)}
           />
         )}
-        {!isPaused && hasReminders && <ReminderPermissionNotices />}
+        {!isPaused && hasReminders && <ReminderPermissionNotice />}
         {!isPaused && !hasReminders && habit.builtIn && <WaterReminderOffer />}
         <HabitHistory
           habit={habit}

@@ -11,7 +11,7 @@ import { Button } from '../../common/Button';
 import { DateTimeDialog } from '../../common/DateTimeDialog';
 import { SectionTitle } from '../../common/SectionTitle';
 import { ReminderChip } from './ReminderChip';
-import { ReminderPermissionNotices } from './ReminderPermissionNotices';
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 import { ReminderSpreadSheet } from './ReminderSpreadSheet';
 
 export function RemindersSection(props: ReminderEditorOptions): ReactElement {
@@ -53,7 +53,7 @@ export function RemindersSection(props: ReminderEditorOptions): ReactElement {
           onPress={editor.openSpreadDialog}
         />
       </View>
-      {hasReminders && <ReminderPermissionNotices />}
+      {hasReminders && <ReminderPermissionNotice />}
       {dialog?.type === 'timePicker' && (
         <DateTimeDialog
           mode="time"
