@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import type { FocusBellItem } from '../../domain/bell/bellItems';
-import { formatPhaseEnd, getConfirmLabel } from '../../domain/focus/focusText';
-import { getLocalTime } from '../../domain/time/timeOfDay';
+import { formatPhaseEnd, formatPhaseStatus, getConfirmLabel } from '../../domain/focus/focusText';
 import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useSystemState';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/runtimeContext';
 import { useTheme } from '../../theme/theme';
 import { type BellItemRowProps, BellRow } from './BellRow';
 
 export function BellFocusRow({ item, onClose }: BellItemRowProps<FocusBellItem>): ReactElement {
-  const { phase, phaseEndsAt } = item.session;
+  const { phase } = item.session;
   const navigation = useAppNavigation();
   const { focusSession } = useRuntime().stores;
-  const { formatTime } = useLocale();
+  const today = useToday();
+  const formatters = useLocale();
   const { accent } = useTheme().colors;
 
   function openFocus(): void {
@@ -30,7 +31,7 @@ export function BellFocusRow({ item, onClose }: BellItemRowProps<FocusBellItem>)
       icon="timer-outline"
       color={accent}
       title={formatPhaseEnd(phase)}
-      subtitle={`Ended at ${formatTime(getLocalTime(Date.parse(phaseEndsAt)))}`}
+      subtitle={formatPhaseStatus(item.session, today, formatters)}
       action={{
         icon: 'play',
         label: getConfirmLabel(phase),

@@ -43,6 +43,14 @@ describe('the bell panel', () => {
     expect(screen.getByRole('heading', { name: 'Focus' })).toBeOnTheScreen();
   });
 
+  it('gives the date of a phase that finished on an earlier day', async () => {
+    await renderFocusSession(createAwaitingSession(Date.parse('2027-01-20T14:00:00.000Z')));
+
+    await pressButton(BELL_LABEL);
+
+    expect(screen.getByText('Ended on 20 Jan')).toBeOnTheScreen();
+  });
+
   it('opens a habit', async () => {
     await renderPendingWater();
     await pressButton(BELL_LABEL);
