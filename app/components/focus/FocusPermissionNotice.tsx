@@ -3,7 +3,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { PermissionNotice } from '../common/PermissionNotice';
 
 const MESSAGES = {
-  notifications: 'Notifications are off, so you will get no alert.',
+  notifications: 'Notifications are off, so the timer ends silently.',
   exactAlarms: 'Exact alarms are off, so the alert may arrive late.',
 };
 

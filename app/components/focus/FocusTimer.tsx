@@ -64,7 +64,7 @@ export function FocusTimer({ session }: { session: ActiveSession }): ReactElemen
       {openSheet === 'stop' && (
         <ConfirmSheet
           title="Stop this session?"
-          message="The timer ends, and your next session starts from round 1."
+          message="Your next session starts from round 1."
           confirmLabel="Stop session"
           cancelLabel="Keep going"
           onConfirm={focusSession.stopSession}
