@@ -13,7 +13,18 @@ declare global {
   }
 }
 
+/**
+ * On Android, a touch does not focus a button. In a browser, a closing sheet would return focus to
+ * that button and scroll to it, even after FlashList has recycled it for another row.
+ */
+function preventButtonFocus(event: MouseEvent): void {
+  if (event.target instanceof Element && event.target.closest('#root button')) {
+    event.preventDefault();
+  }
+}
+
 export async function startPreview(): Promise<void> {
+  addEventListener('mousedown', preventButtonFocus);
   const session = await createPreviewSession();
   window.tarnPreview = session;
 

@@ -109,6 +109,18 @@ test.describe('the Drawer', () => {
   });
 });
 
+test('the Drawer keeps its scroll position after an app is hidden', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.openScenario('noUserData');
+  await phone.tapButton('Apps');
+  await phone.longPressOn(phone.getButton('Bank'));
+
+  await phone.tapButton('Hide');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(phone.getButton('Books')).toBeInViewport();
+});
+
 test.describe('Home at 360x640 with every widget and 6 favorites', () => {
   test.use({ viewport: { width: 360, height: 640 } });
   test.beforeEach(({ phone }) => phone.openScenario('maxLimits'));
