@@ -21,7 +21,7 @@ function AppSelect({ label, apps, onSelect }: AppSelectProps): ReactElement {
     <select
       aria-label={label}
       value=""
-      style={{ width: 120 }}
+      style={{ width: 126 }}
       onChange={(event) => handleChange(event.target.value)}
     >
       <option value="">{label}</option>

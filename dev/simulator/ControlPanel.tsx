@@ -10,6 +10,7 @@ import { NotificationShade } from './NotificationShade';
 import { PermissionCheckbox } from './PermissionCheckbox';
 
 const MINUTES_BY_STEP_LABEL = { '1 min': 1, '5 min': 5, '25 min': 25, '1 hour': 60, '1 day': 1440 };
+const CLOCK_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'medium' });
 /** Matches the breakpoint in preview.css. */
 const WIDE_WINDOW_QUERY = matchMedia('(min-width: 860px)');
 
@@ -45,7 +46,7 @@ export function ControlPanel({ session }: { session: PreviewSession }): ReactEle
           </button>
         ))}
       </div>
-      <h2>Clock: {new Date(device.clock.getNowMs()).toLocaleString('en-GB')}</h2>
+      <h2>Clock: {CLOCK_FORMAT.format(device.clock.getNowMs())}</h2>
       <div className="button-row">
         {Object.entries(MINUTES_BY_STEP_LABEL).map(([label, minutes]) => (
           <button key={label} onClick={() => device.clock.advance(minutes * MS_PER_MINUTE)}>
