@@ -93,7 +93,7 @@ describe('BlockListScreen', () => {
     await openBlockList(device);
     device.installedApps.setListFailing(false);
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(listCheckboxLabels()).toEqual(INITIAL_ROWS);
   });

@@ -165,7 +165,7 @@ describe('the list', () => {
     await openDrawer(device);
     device.installedApps.setListFailing(false);
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(screen.getByRole('button', { name: 'Mail' })).toBeOnTheScreen();
   });

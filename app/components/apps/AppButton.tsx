@@ -50,10 +50,9 @@ export function AppButton({
     >
       <AppText
         variant={textVariant}
-        colorRole={isBlocked ? 'secondaryText' : 'text'}
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
-        style={styles.name}
+        style={[styles.name, isBlocked && styles.blockedName]}
       >
         {app.displayName}
       </AppText>
@@ -68,4 +67,6 @@ export function AppButton({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flexShrink: 1 },
+  // The secondary text color has too little contrast on a wallpaper.
+  blockedName: { opacity: 0.7 },
 });

@@ -32,7 +32,7 @@ export function DrawerEmptyState({ drawer }: { drawer: Drawer }): ReactElement |
         icon="alert-circle-outline"
         title="Your apps could not be listed"
         message="They are still on your phone. Trying again usually helps."
-        action={{ label: 'Try again', onPress: () => void installedApps.refresh() }}
+        action={{ label: 'Retry', onPress: () => void installedApps.refresh() }}
       />
     );
   }

@@ -24,7 +24,7 @@ export function BlockListEmptyState({
         icon="alert-circle-outline"
         title="Your apps could not be loaded"
         message="Your block list has not changed."
-        action={{ label: 'Try again', onPress: installedApps.refresh }}
+        action={{ label: 'Retry', onPress: installedApps.refresh }}
       />
     );
   }

@@ -113,7 +113,7 @@ describe('a typed count', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Choose a count between 0 and 9,999.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a whole number from 0 to 9,999.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Count')).toHaveDisplayValue(text);
   });
 

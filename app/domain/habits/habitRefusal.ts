@@ -3,7 +3,7 @@ import { MAX_HABIT_COUNT, MAX_TOTAL_REMINDERS, REMINDER_LIMIT_MESSAGE } from './
 
 const MESSAGES_BY_REASON = {
   futureDate: 'That day hasn’t come yet.',
-  countOutOfRange: 'Choose a count between 0 and 9,999.',
+  countOutOfRange: 'Choose a whole number from 0 to 9,999.',
   habitNotFound: 'That habit no longer exists.',
   builtInHabit: 'Water can be paused, but not deleted.',
   habitLimit: `You can have up to ${MAX_HABIT_COUNT} habits. Delete one to add another.`,
