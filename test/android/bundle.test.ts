@@ -11,6 +11,7 @@ const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'ar
 const describeWithBytecode = hasHermesCompiler ? describe : describe.skip;
 const outputDirectory = createTemporaryDirectory();
 
+// With a source map, Hermes leaves debug information out of the bytecode, as in a release build.
 beforeAll(() => {
   const args = [
     'export',
