@@ -13,8 +13,9 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
   return (
     <Card style={[styles.segment, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {/* The divider replaces the top border, so the first row is as tall as the others. */}
+      {!isFirst && <Divider />}
       {children}
-      {!isLast && <Divider />}
     </Card>
   );
 }

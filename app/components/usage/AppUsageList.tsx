@@ -27,8 +27,6 @@ export function AppUsageList({ selection, header, footer }: AppUsageListProps): 
     <AppFlashList
       data={isExpanded ? records : records.slice(0, COLLAPSED_ROW_COUNT)}
       keyExtractor={(record) => record.packageName}
-      // Clipping detaches the footer on Android, which would dismiss a sheet that it has open.
-      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={[styles.header, selection && styles.headerAboveRows]}>{header}</View>
