@@ -42,7 +42,7 @@ describe('getHomeAccent', () => {
           expect(accent.contrast(wallpaperColor)).toBeGreaterThanOrEqual(3);
         },
       ),
-      { numRuns: 2000 },
+      { numRuns: 2000, seed: 1 },
     );
   });
 });
