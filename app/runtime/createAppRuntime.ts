@@ -1,3 +1,4 @@
+import { createSerialTask } from '../domain/common/serialTask';
 import { getMonthKey } from '../domain/time/calendar';
 import type { AppServices } from '../services/AppServices';
 import type { NotificationResponse } from '../services/Notifier';
@@ -11,7 +12,6 @@ import { createGrayscaleSync } from './grayscale/syncGrayscale';
 import { handleNotificationResponse } from './handleNotificationResponse';
 import { createRemindersSync } from './reminders/syncReminders';
 import type { RuntimeDependencies } from './runtimeDependencies';
-import { createSerialTask } from './serialTask';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 import { watchInstalledApps } from './watchInstalledApps';
 import { watchLaunchRequests } from './watchLaunchRequests';

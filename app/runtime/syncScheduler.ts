@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { createSerialTask } from '../domain/common/serialTask';
 import type { Unsubscribe } from '../services/subscription';
 import type { ReadonlyStore } from '../stores/collectionStore';
-import { createSerialTask } from './serialTask';
 
 export type DeviceSyncId = 'reminders' | 'focusAlarm' | 'blockingPolicy' | 'grayscale';
 

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { DEFAULT_SNAPSHOT_RECORD } from '../../domain/backup/snapshotRecord';
+import { createSerialTask } from '../../domain/common/serialTask';
 import type { DateKey } from '../../domain/time/calendar';
 import { getToday } from '../../services/Clock';
 import { serializeBackup } from '../../storage/backupFormat';
 import { SNAPSHOT_RECORD_COLLECTION } from '../../storage/collections';
 import type { ReadonlyStore } from '../../stores/collectionStore';
 import type { RuntimeDependencies } from '../runtimeDependencies';
-import { createSerialTask } from '../serialTask';
 import { getBackupData } from './exportData';
 
 const OFFER_MESSAGE = 'Your earlier data can still be restored in Settings.';

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { InstalledApp } from '../../domain/apps/installedApp';
+import { createSerialTask } from '../../domain/common/serialTask';
 import type { InstalledApps } from '../../services/InstalledApps';
 import type { LoadStatus, ReadonlyStore } from '../collectionStore';
 
@@ -18,7 +19,6 @@ export function createInstalledAppsStore(installedApps: InstalledApps): Installe
     apps: [],
     status: 'loading',
   }));
-  let lastRefresh = Promise.resolve();
 
   async function readApps(): Promise<void> {
     try {
@@ -29,10 +29,5 @@ export function createInstalledAppsStore(installedApps: InstalledApps): Installe
   }
 
   // Reads are serialized so that an older list never replaces a newer one.
-  function refresh(): Promise<void> {
-    lastRefresh = lastRefresh.then(readApps);
-    return lastRefresh;
-  }
-
-  return { ...store, refresh };
+  return { ...store, refresh: createSerialTask(readApps).requestRun };
 }
